@@ -1,0 +1,64 @@
+import type { PracticeData } from './appData';
+import type { LocalDate, MonthKey } from './dates';
+import { getMonthKey, listMonths } from './dates';
+import type { DayMask } from './dayMasks';
+import { getDaysBefore, getDaysThrough } from './dayMasks';
+import { getPlannedDays } from './plannedDays';
+import { getMonthSummary } from './summaries';
+
+export interface Streaks {
+  currentStreak: number;
+  longestStreak: number;
+  /** Days through today on which every planned task has an event. */
+  completeDayCount: number;
+  /** Days before today on which a planned task has no event. */
+  missedDayCount: number;
+}
+
+interface MonthCompletion {
+  plannedDays: DayMask;
+  incompleteDays: DayMask;
+}
+
+function getMonthCompletion(data: PracticeData, month: MonthKey): MonthCompletion {
+  const summary = getMonthSummary(data.eventsByMonth, month);
+  const getTaskPlan = getPlannedDays(data.skipPeriods);
+  let plannedDays = 0;
+  let incompleteDays = 0;
+  for (const task of data.tasks) {
+    const taskDays = getTaskPlan(task)(month);
+    plannedDays |= taskDays;
+    incompleteDays |= taskDays & ~(summary.get(task.id)?.practisedDays ?? 0);
+  }
+  return { plannedDays, incompleteDays };
+}
+
+/**
+ * A streak counts complete days. A day with nothing planned neither extends nor breaks it, and
+ * today breaks nothing until it ends: Mon/Wed/Fri kept from a Monday to a Friday is a streak of 3.
+ * For one task's streak, pass only that task in `data.tasks`.
+ */
+export function calculateStreaks(data: PracticeData, today: LocalDate): Streaks {
+  const streaks = { currentStreak: 0, longestStreak: 0, completeDayCount: 0, missedDayCount: 0 };
+  const [firstDate = today] = data.tasks
+    .flatMap(task => task.planRevisions[0]?.fromDate ?? [])
+    .sort();
+
+  for (const month of listMonths(getMonthKey(firstDate), getMonthKey(today))) {
+    const { plannedDays, incompleteDays } = getMonthCompletion(data, month);
+    let completeDays = plannedDays & ~incompleteDays & getDaysThrough(month, today);
+    let missedDays = incompleteDays & getDaysBefore(month, today);
+    // Each shift moves the next day of the month into bit 0.
+    for (; completeDays | missedDays; completeDays >>>= 1, missedDays >>>= 1) {
+      if (completeDays & 1) {
+        streaks.completeDayCount += 1;
+        streaks.currentStreak += 1;
+        streaks.longestStreak = Math.max(streaks.longestStreak, streaks.currentStreak);
+      } else if (missedDays & 1) {
+        streaks.missedDayCount += 1;
+        streaks.currentStreak = 0;
+      }
+    }
+  }
+  return streaks;
+}
