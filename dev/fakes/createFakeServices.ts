@@ -1,0 +1,43 @@
+import type { AlertSound } from '../../src/domain/alertSounds';
+import type { HapticIntent } from '../../src/services/Haptics';
+import type { StoreServices } from '../../src/services/Services';
+import { createFakeClock } from './createFakeClock';
+import { createFakeFileTransfer } from './createFakeFileTransfer';
+import { createFakeLifecycle } from './createFakeLifecycle';
+import { createFakeStorage } from './createFakeStorage';
+
+export interface FakeServicesOptions {
+  timeZone: string;
+}
+
+/** One simulated phone. It imports no React, so the command-line tools and the benchmark use it too. */
+export function createFakeServices({ timeZone }: FakeServicesOptions) {
+  const clock = createFakeClock(timeZone);
+  const playedSounds: { sound: AlertSound; atMs: number }[] = [];
+  const triggeredHaptics: { intent: HapticIntent; atMs: number }[] = [];
+  const keepAwake = {
+    isEnabled: false,
+    setEnabled(isEnabled: boolean) {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+
+  return {
+    storage: createFakeStorage(),
+    clock,
+    lifecycle: createFakeLifecycle(),
+    fileTransfer: createFakeFileTransfer(),
+    keepAwake,
+    alertPlayer: {
+      playedSounds,
+      play: (sound: AlertSound) => void playedSounds.push({ sound, atMs: clock.getNowMs() }),
+    },
+    haptics: {
+      triggeredHaptics,
+      trigger: (intent: HapticIntent) =>
+        void triggeredHaptics.push({ intent, atMs: clock.getNowMs() }),
+    },
+  } satisfies StoreServices & Record<string, object>;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
