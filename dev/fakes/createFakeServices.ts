@@ -1,6 +1,5 @@
 import type { AlertSound } from '../../src/domain/alertSounds';
 import type { HapticIntent } from '../../src/services/Haptics';
-import type { StoreServices } from '../../src/services/Services';
 import { createFakeClock } from './createFakeClock';
 import { createFakeFileTransfer } from './createFakeFileTransfer';
 import { createFakeLifecycle } from './createFakeLifecycle';
@@ -37,7 +36,7 @@ export function createFakeServices({ timeZone }: FakeServicesOptions) {
       trigger: (intent: HapticIntent) =>
         void triggeredHaptics.push({ intent, atMs: clock.getNowMs() }),
     },
-  } satisfies StoreServices & Record<string, object>;
+  };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
