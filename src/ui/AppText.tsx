@@ -1,0 +1,36 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { resolveColor, type ColorInput } from './theme/theme';
+import { TYPE_SCALE, type TextVariant } from './theme/typography';
+import { useTheme } from './theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `onSurfaceVariant` for the `label` variant and to `onSurface` otherwise. */
+  color?: ColorInput;
+  align?: TextStyle['textAlign'];
+  /** Exposes the text as a heading to screen readers. */
+  isHeader?: boolean;
+}
+
+/** These sizes already fill the timer ring, so they ignore the system text size. */
+const UNSCALED_VARIANTS: TextVariant[] = ['clockHero', 'clockLarge', 'clockMedium'];
+
+/** Text in one of the styles of `TYPE_SCALE`. */
+export function AppText({
+  variant = 'body',
+  color = variant === 'label' ? 'onSurfaceVariant' : 'onSurface',
+  align,
+  isHeader = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={isHeader ? 'heading' : undefined}
+      maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : 2}
+      {...textProps}
+      style={[TYPE_SCALE[variant], { color: resolveColor(colors, color), textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { RowContent, type RowContentProps } from './RowContent';
+import { SPACING } from './theme/tokens';
+
+interface ListRowProps extends RowContentProps {
+  /** Text before the chevron: bold on a card, muted in a group. */
+  value?: string;
+  /** Controls at the end of the row, outside its pressable area. */
+  trailing?: ReactNode;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  /** Omits the row's own card, for use inside `<Card padding="rows">` or a sheet. */
+  isGrouped?: boolean;
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  /** Defaults to the title, subtitle and value, separated by commas. */
+  accessibleName?: string;
+  onPress?: () => void;
+  longPress?: PressableScaleProps['longPress'];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row with a badge, title and subtitle, as its own card or inside a group. */
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  isGrouped = false,
+  isHighlighted,
+  isDisabled,
+  accessibleName,
+  longPress,
+  style,
+  ...contentProps
+}: ListRowProps) {
+  const textParts = [contentProps.title, contentProps.subtitle, value];
+  const mainStyle = [styles.main, isGrouped ? styles.groupedMain : styles.cardMain];
+  const content = (
+    <>
+      <RowContent {...contentProps} badgeSize={isGrouped ? 36 : 40} />
+      {value !== undefined && (
+        <AppText
+          variant={isGrouped ? 'caption' : 'captionStrong'}
+          color={isGrouped ? 'onSurfaceVariant' : 'onSurface'}
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      )}
+      {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
+    </>
+  );
+  const row = (
+    <>
+      {onPress ? (
+        <PressableScale
+          role="button"
+          label={accessibleName ?? textParts.filter(part => typeof part === 'string').join(', ')}
+          disabled={isDisabled}
+          onPress={onPress}
+          longPress={longPress}
+          pressedScale={0.98}
+          style={mainStyle}
+        >
+          {content}
+        </PressableScale>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </>
+  );
+
+  if (isGrouped) {
+    return <View style={[styles.row, style]}>{row}</View>;
+  }
+  return (
+    <Card padding="none" isHighlighted={isHighlighted} style={[styles.row, styles.card, style]}>
+      {row}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { paddingRight: SPACING.md },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  cardMain: { minHeight: 66, paddingLeft: 14, paddingVertical: SPACING.md },
+  groupedMain: { minHeight: 54, paddingVertical: SPACING.sm },
+  value: { maxWidth: '40%' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

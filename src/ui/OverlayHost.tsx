@@ -1,0 +1,63 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+interface OverlayStack {
+  /** Ids of the open overlays, from bottom to top. */
+  overlayIds: string[];
+  setOverlayIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const OverlayStackContext = createContext<OverlayStack | null>(null);
+
+/**
+ * Draws the sheets and dialogs of its children, and hides the children from screen readers while
+ * one is open. Mount one per stack screen, because an iOS modal covers a host at the root.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
+  return (
+    <OverlayStackContext value={stack}>
+      <Portal.Host>
+        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </OverlayStackContext>
+  );
+}
+
+/** Adds the caller to the host's stack while `isVisible`, and returns whether it is on top. */
+export function useIsTopOverlay(isVisible: boolean): boolean {
+  const stack = useContext(OverlayStackContext);
+  if (!stack) {
+    throw new Error('useIsTopOverlay must be called inside OverlayHost');
+  }
+  const { overlayIds, setOverlayIds } = stack;
+  const overlayId = useId();
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
+  }, [isVisible, overlayId, setOverlayIds]);
+
+  return isVisible && overlayIds[overlayIds.length - 1] === overlayId;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

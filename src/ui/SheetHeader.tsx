@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { TaskBadge, type BadgeAppearance } from './TaskBadge';
+import { SPACING } from './theme/tokens';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  badge?: BadgeAppearance;
+}
+
+/** The heading of a sheet. `Sheet` renders it when given a `title`. */
+export function SheetHeader({ title, subtitle, badge }: SheetHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {badge && <TaskBadge color={badge.color} icon={badge.icon} size={48} />}
+      <View style={styles.text}>
+        <AppText variant="heading" isHeader>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
