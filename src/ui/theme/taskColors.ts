@@ -22,7 +22,7 @@ export function createTaskPalettes(colorScheme: ColorScheme): Record<TaskColor, 
     tint: applyOpacity(fill, TINT_OPACITY),
   });
   return {
-    teal: createPalette('#039692', '#0F766E', '#2DD4CF'),
+    teal: createPalette('#039692', '#0E746C', '#2DD4CF'),
     indigo: createPalette('#6366F1', '#4F46E5', '#A5B4FC'),
     amber: createPalette('#D97706', '#A14A08', '#FBBF24'),
     rose: createPalette('#F43F5E', '#BE123C', '#FDA4AF'),
