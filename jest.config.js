@@ -17,7 +17,7 @@ function createProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { ...preset.haste, defaultPlatform: platform },
-    resolver: '<rootDir>/test/setup/resolver.js',
+    resolver: 'react-native-worklets/jest/resolver',
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { '\\.mjs$': 'babel-jest' },

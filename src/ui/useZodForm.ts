@@ -34,7 +34,10 @@ export function useZodForm<Input extends FieldValues, Output>(
       return;
     }
     isSubmittingRef.current = true;
-    const submitForm = form.handleSubmit(onValid, () => haptics.trigger('error'));
+    const submitForm = form.handleSubmit(
+      values => onValid(values),
+      () => haptics.trigger('error'),
+    );
     void submitForm().finally(() => {
       isSubmittingRef.current = false;
     });
