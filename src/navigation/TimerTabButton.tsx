@@ -1,0 +1,5 @@
+import { Icon } from '../ui/Icon';
+
+export function TimerTabButton() {
+  return <Icon name="timer" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenFrame } from '../../ui/ScreenFrame';
+
+export function AwardsScreen() {
+  return <ScreenFrame>{null}</ScreenFrame>;
+}

@@ -1,0 +1,5 @@
+import { ScreenFrame } from '../../ui/ScreenFrame';
+
+export function SettingsScreen() {
+  return <ScreenFrame>{null}</ScreenFrame>;
+}
