@@ -45,7 +45,12 @@ export function toLocalTime(epochMs: number, timeZone: string): TimeOfDay {
 
 /** A time that DST skips moves forward by the gap; a time that DST repeats is its first instant. */
 export function toEpochMs(date: LocalDate, time: TimeOfDay, timeZone: string): number {
-  const wallClockMs = toDayNumber(date) * MS_PER_DAY + toMinuteOfDay(time) * MS_PER_MINUTE;
+  return toEpochMsFromDay(toDayNumber(date), toMinuteOfDay(time), timeZone);
+}
+
+/** `toEpochMs` for a day number. A negative `minuteOfDay` is a time on the day before. */
+export function toEpochMsFromDay(dayNumber: number, minuteOfDay: number, timeZone: string): number {
+  const wallClockMs = dayNumber * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
   return wallClockMs + getZoneRules(timeZone).parse(wallClockMs) * MS_PER_MINUTE;
 }
 

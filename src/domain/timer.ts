@@ -61,6 +61,11 @@ export function getElapsedSec(session: TimerSession, nowMs: number): number {
   );
 }
 
+/** True once the last round has ended. False for a plain timer and for a run stopped early. */
+export function hasReachedEnd(session: TimerSession, nowMs: number): boolean {
+  return getElapsedSec(session, nowMs) >= getFinalElapsedSec(session);
+}
+
 /** Whole seconds of practice: elapsed time less the get-ready time that passed. */
 export function getPracticeSec(session: TimerSession, nowMs: number): number {
   const prepareSec = session.interval?.prepareSec ?? 0;
@@ -113,8 +118,7 @@ export function finishSession(session: TimerSession, nowMs: number): TimerSessio
 }
 
 export function finishSessionIfEnded(session: TimerSession, nowMs: number): TimerSession {
-  const hasEnded = getElapsedSec(session, nowMs) >= getFinalElapsedSec(session);
-  return hasEnded ? finishSession(session, nowMs) : session;
+  return hasReachedEnd(session, nowMs) ? finishSession(session, nowMs) : session;
 }
 
 /** Skipping get-ready shortens `prepareSec` to the time that passed, which keeps the duration right. */

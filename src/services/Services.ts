@@ -6,6 +6,7 @@ import type { FileTransfer } from './FileTransfer';
 import type { Haptics } from './Haptics';
 import type { KeepAwake } from './KeepAwake';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { Notifier } from './Notifier';
 import type { SplashScreen } from './SplashScreen';
 
 /** The services that the store needs. It runs without React, so none of them renders. */
@@ -13,6 +14,7 @@ export interface StoreServices {
   storage: KeyValueStorage;
   clock: Clock;
   lifecycle: AppLifecycle;
+  notifier: Notifier;
   alertPlayer: AlertPlayer;
   haptics: Haptics;
   keepAwake: KeepAwake;

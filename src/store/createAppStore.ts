@@ -6,6 +6,8 @@ import { createDataSlice } from './dataSlice';
 import { createEventSlice } from './eventSlice';
 import { createFeedbackSlice } from './feedbackSlice';
 import { createLifecycleSlice } from './lifecycleSlice';
+import { createNotificationEventSlice } from './notificationEventSlice';
+import { createNotificationSlice } from './notificationSlice';
 import { createScheduleSlice } from './scheduleSlice';
 import { createSkipSlice } from './skipSlice';
 import type { AppStore, StoreState } from './storeTypes';
@@ -22,6 +24,8 @@ export function createAppStore(services: StoreServices): AppStore {
       ...createEventSlice(context),
       ...createFeedbackSlice(context),
       ...createLifecycleSlice(context),
+      ...createNotificationEventSlice(context),
+      ...createNotificationSlice(context),
       ...createScheduleSlice(context),
       ...createSkipSlice(context),
       ...createTaskSlice(context),

@@ -1,9 +1,12 @@
 import { addDays } from '../domain/dates';
 import { toEpochMs } from '../domain/timeZones';
 import type { SliceContext } from './storeTypes';
+import { startTimerAlertDriver } from './timerAlertDriver';
 
 export interface LifecycleSlice {
   isForeground: boolean;
+  /** True from `start` until `stop`. */
+  isStarted: boolean;
   /** Subscribes to the device and loads the data. Call it once, from the entry point. */
   start: () => Promise<void>;
   /** Loads the data again after a failure. */
@@ -14,9 +17,10 @@ export interface LifecycleSlice {
 
 const MIN_MIDNIGHT_DELAY_MS = 1000;
 
-export function createLifecycleSlice({ services, get, set }: SliceContext): LifecycleSlice {
+export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
+  const { services, get, set, subscribe } = context;
   let midnightTimeout: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribeFromLifecycle: (() => void) | undefined;
+  let cleanups: (() => void)[] = [];
 
   /** Catches up with the time that passed while JS timers were not running. */
   function refresh(): void {
@@ -27,6 +31,7 @@ export function createLifecycleSlice({ services, get, set }: SliceContext): Life
     const { nowMs, timeZone, today } = get().readNow();
     get().finishTimerIfEnded();
     get().persist();
+    void get().reconcileNotifications();
     if (get().isForeground) {
       const delayMs = toEpochMs(addDays(today, 1), '00:00', timeZone) - nowMs;
       midnightTimeout = setTimeout(refresh, Math.max(delayMs, MIN_MIDNIGHT_DELAY_MS));
@@ -40,17 +45,36 @@ export function createLifecycleSlice({ services, get, set }: SliceContext): Life
 
   return {
     isForeground: services.lifecycle.isForeground(),
+    isStarted: false,
 
     start() {
-      unsubscribeFromLifecycle = services.lifecycle.subscribe(isForeground => {
-        set({ isForeground });
-        refresh();
-      });
-      return load();
+      set({ isStarted: true });
+      const loading = load();
+      cleanups = [
+        services.lifecycle.subscribe(isForeground => {
+          set({ isForeground });
+          refresh();
+        }),
+        // An event can start the process, and then arrives before the data has loaded.
+        services.notifier.onAction(async event => {
+          await loading;
+          if (get().loadStatus === 'ready') {
+            await get().handleNotifierEvent(event);
+          }
+        }),
+        subscribe((state, previousState) => {
+          if (state.data !== previousState.data || state.timeZone !== previousState.timeZone) {
+            void get().reconcileNotifications();
+          }
+        }),
+        startTimerAlertDriver(context),
+      ];
+      return loading;
     },
     retryLoad: load,
     stop() {
-      unsubscribeFromLifecycle?.();
+      cleanups.splice(0).forEach(cleanUp => cleanUp());
+      set({ isStarted: false });
       clearTimeout(midnightTimeout);
     },
   };

@@ -6,6 +6,8 @@ import type { DataSlice } from './dataSlice';
 import type { EventSlice } from './eventSlice';
 import type { FeedbackSlice } from './feedbackSlice';
 import type { LifecycleSlice } from './lifecycleSlice';
+import type { NotificationEventSlice } from './notificationEventSlice';
+import type { NotificationSlice } from './notificationSlice';
 import type { ScheduleSlice } from './scheduleSlice';
 import type { SkipSlice } from './skipSlice';
 import type { TaskSlice } from './taskSlice';
@@ -16,6 +18,8 @@ export type StoreState = ClockSlice &
   EventSlice &
   FeedbackSlice &
   LifecycleSlice &
+  NotificationEventSlice &
+  NotificationSlice &
   ScheduleSlice &
   SkipSlice &
   TaskSlice &

@@ -64,6 +64,9 @@ export function createTaskSlice({ get }: SliceContext): TaskSlice {
       } else {
         addTask(taskId, scheduleId, fields);
       }
+      if (fields.reminderOn) {
+        void get().requestNotificationPermission();
+      }
     },
 
     removeTaskWeekday(taskId, weekday) {

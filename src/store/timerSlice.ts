@@ -61,6 +61,7 @@ export function createTimerSlice({ get }: SliceContext): TimerSlice {
       const task = findById(tasks, taskId);
       if (task && !session) {
         get().commit({ session: createSession(createUuid(), task, get().readNow()) });
+        void get().requestNotificationPermission();
       }
     },
 
