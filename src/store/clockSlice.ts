@@ -9,6 +9,8 @@ export interface ClockSlice {
   is24Hour: boolean;
   /** Reads the clock and brings the fields above up to date. Do not call it while rendering. */
   readNow: () => Now;
+  /** Reads the clock without changing the state. */
+  getNowMs: () => number;
 }
 
 export function createClockSlice({ services: { clock }, get, set }: SliceContext): ClockSlice {
@@ -18,6 +20,8 @@ export function createClockSlice({ services: { clock }, get, set }: SliceContext
     today: initialNow.today,
     timeZone: initialNow.timeZone,
     is24Hour: clock.uses24HourClock(),
+
+    getNowMs: () => clock.getNowMs(),
 
     readNow() {
       const now = createNow(clock.getNowMs(), clock.getTimeZone());
