@@ -1,4 +1,6 @@
 /** The timeline of an interval run: optional get-ready, then work and rest, with no final rest. */
+import { SECONDS_PER_MINUTE } from './dates';
+import { clamp, LIMITS } from './limits';
 import type { IntervalConfig } from './schemas';
 
 export interface IntervalPhase {
@@ -15,6 +17,13 @@ export function getIntervalLengthSec(
   config: Pick<IntervalConfig, 'workSec' | 'restSec' | 'rounds'>,
 ): number {
   return config.rounds * (config.workSec + config.restSec) - config.restSec;
+}
+
+/** The interval length rounded up to whole minutes, within the limits of `plannedMinutes`. */
+export function getPlannedMinutesForIntervals(
+  config: Pick<IntervalConfig, 'workSec' | 'restSec' | 'rounds'>,
+): number {
+  return clamp(Math.ceil(getIntervalLengthSec(config) / SECONDS_PER_MINUTE), LIMITS.plannedMinutes);
 }
 
 export function getTimelineLengthSec(config: IntervalConfig): number {
