@@ -35,6 +35,11 @@ export function formatDate(date: LocalDate, pattern: DatePattern): string {
   return moment.utc(date).format(DATE_PATTERNS[pattern]);
 }
 
+/** "Thu 14 Jan", or "Thu 14 Jan 2021" for a date outside the year of `today`. */
+export function formatDiaryDate(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'shortWeekdayDayMonth' : 'long');
+}
+
 /** "18:05", or "6:05 PM". */
 export function formatTimeOfDay(time: TimeOfDay, is24Hour: boolean): string {
   return is24Hour ? time : moment.utc(time, 'HH:mm').format('h:mm A');

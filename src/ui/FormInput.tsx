@@ -18,6 +18,8 @@ interface FormInputProps<Values extends FieldValues, Output> extends Omit<
   name: FieldPath<Values>;
   /** The field that Return moves to. Without it, Return calls `onSubmitEditing`. */
   nextField?: FieldPath<Values>;
+  /** An error that this input shares with others. It applies while the field has none of its own. */
+  groupError?: string;
   /** Called after the form has stored the new text. */
   onChangeText?: (text: string) => void;
 }
@@ -27,6 +29,7 @@ export function FormInput<Values extends FieldValues, Output>({
   form,
   name,
   nextField,
+  groupError,
   onChangeText,
   ...inputProps
 }: FormInputProps<Values, Output>) {
@@ -44,7 +47,7 @@ export function FormInput<Values extends FieldValues, Output>({
       {...inputProps}
       ref={field.ref}
       value={String(field.value ?? '')}
-      error={fieldState.error?.message}
+      error={fieldState.error?.message ?? groupError}
       onBlur={field.onBlur}
       onChangeText={text => {
         field.onChange(text);

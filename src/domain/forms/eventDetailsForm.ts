@@ -9,6 +9,9 @@ import { createIntegerField, createTextField } from './fieldSchemas';
 
 const MAX_DURATION_SEC = LIMITS.durationSec.max;
 
+/** Concerns the sum of the three duration inputs, though it is reported on `minutes`. */
+export const DURATION_RANGE_MESSAGE = 'Enter a duration from 1 second to 24 hours';
+
 /** Minutes and seconds may exceed 59, so 90 minutes can be typed as it is. */
 const durationSchema = z
   .object({
@@ -22,7 +25,7 @@ const durationSchema = z
   )
   .refine(durationSec => durationSec >= LIMITS.durationSec.min && durationSec <= MAX_DURATION_SEC, {
     path: ['minutes'],
-    message: 'Enter a duration from 1 second to 24 hours',
+    message: DURATION_RANGE_MESSAGE,
   });
 
 /** The output is an `EventDetails`. Use `.extend` to add fields. */
