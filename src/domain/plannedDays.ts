@@ -1,6 +1,6 @@
 /** A task is planned on a date if the revision then in force has that weekday and no skip covers it. */
 import type { LocalDate, MonthKey } from './dates';
-import { getDayOfMonth, getMonthKey } from './dates';
+import { getDayOfMonth, getMonthKey, listMonths } from './dates';
 import type { DayMask } from './dayMasks';
 import { getDaysBefore, getDaysOnWeekdays, getDaysThrough, hasDay } from './dayMasks';
 import { memoizeByIdentity, memoizeByValue } from './memoize';
@@ -24,24 +24,34 @@ function getScheduledDays(revisions: PlanRevision[], month: MonthKey): DayMask {
   return days;
 }
 
-function getSkippedDays(skipPeriods: SkipPeriod[], month: MonthKey): DayMask {
-  let days = 0;
-  for (const { fromDate, toDate } of skipPeriods) {
-    days |= getDaysThrough(month, toDate) & ~getDaysBefore(month, fromDate);
+/** Keyed by task id, where null means every task, then by month. Visits each skip once. */
+function indexSkippedDays(skipPeriods: SkipPeriod[]) {
+  const daysByTask = new Map<string | null, Map<MonthKey, DayMask>>();
+  for (const { taskId, fromDate, toDate } of skipPeriods) {
+    const daysByMonth = daysByTask.get(taskId) ?? new Map<MonthKey, DayMask>();
+    daysByTask.set(taskId, daysByMonth);
+    for (const month of listMonths(getMonthKey(fromDate), getMonthKey(toDate))) {
+      const days = getDaysThrough(month, toDate) & ~getDaysBefore(month, fromDate);
+      daysByMonth.set(month, (daysByMonth.get(month) ?? 0) | days);
+    }
   }
-  return days;
+  return daysByTask;
 }
 
 /** Called as `getPlannedDays(skipPeriods)(task)(month)`; each level is cached. */
-export const getPlannedDays = memoizeByIdentity((skipPeriods: SkipPeriod[]) =>
-  memoizeByIdentity((task: Task) => {
-    const taskSkipPeriods = skipPeriods.filter(skipPeriod => appliesToTask(skipPeriod, task.id));
-    return memoizeByValue(
+export const getPlannedDays = memoizeByIdentity((skipPeriods: SkipPeriod[]) => {
+  const skippedDays = indexSkippedDays(skipPeriods);
+  const getSkippedDays = (taskId: string | null, month: MonthKey): DayMask =>
+    skippedDays.get(taskId)?.get(month) ?? 0;
+
+  return memoizeByIdentity((task: Task) =>
+    memoizeByValue(
       (month: MonthKey): DayMask =>
-        getScheduledDays(task.planRevisions, month) & ~getSkippedDays(taskSkipPeriods, month),
-    );
-  }),
-);
+        getScheduledDays(task.planRevisions, month) &
+        ~(getSkippedDays(null, month) | getSkippedDays(task.id, month)),
+    ),
+  );
+});
 
 /** True if the task's plan has `date`, whether or not a skip excuses it. */
 export function isScheduledOn(task: Task, date: LocalDate): boolean {

@@ -98,8 +98,9 @@ function revisePlan(task: Task, weekdays: number[], today: LocalDate): Task {
  * state differ from its latest revision. Dates before `today` are not affected.
  */
 export function revisePlans(tasks: Task[], schedules: Schedule[], today: LocalDate): Task[] {
+  const activeScheduleIds = new Set(schedules.filter(({ active }) => active).map(({ id }) => id));
   return tasks.map(task => {
-    const isActive = !task.archived && findById(schedules, task.scheduleId)?.active;
+    const isActive = !task.archived && activeScheduleIds.has(task.scheduleId);
     return revisePlan(task, isActive ? task.weekdays : [], today);
   });
 }
