@@ -2,6 +2,7 @@ import type { AppData } from '../src/domain/appData';
 import type { Now } from '../src/domain/timeZones';
 import { createNow } from '../src/domain/timeZones';
 import { browserDateTimePicker } from './fakes/BrowserDateTimePicker';
+import { createBrowserFileTransfer } from './fakes/createBrowserFileTransfer';
 import { createFakeServices } from './fakes/createFakeServices';
 import { openBrowserStorage } from './fakes/openBrowserStorage';
 import { createLongHistory } from './scenarios/createLongHistory';
@@ -29,6 +30,7 @@ export async function createPreviewServices(scenarioName: string | null) {
   return {
     ...createFakeServices({ timeZone }),
     storage,
+    fileTransfer: createBrowserFileTransfer(),
     dateTimePicker: browserDateTimePicker,
     splashScreen: { hide: () => Promise.resolve() },
   };

@@ -13,6 +13,8 @@ import { createSkipSlice } from './skipSlice';
 import type { AppStore, StoreState } from './storeTypes';
 import { createTaskSlice } from './taskSlice';
 import { createTimerSlice } from './timerSlice';
+import { createExportSlice } from './transferExportSlice';
+import { createImportSlice } from './transferImportSlice';
 
 /** The store does nothing until its `start` action is called. */
 export function createAppStore(services: StoreServices): AppStore {
@@ -22,7 +24,9 @@ export function createAppStore(services: StoreServices): AppStore {
       ...createClockSlice(context),
       ...createDataSlice(context),
       ...createEventSlice(context),
+      ...createExportSlice(context),
       ...createFeedbackSlice(context),
+      ...createImportSlice(context),
       ...createLifecycleSlice(context),
       ...createNotificationEventSlice(context),
       ...createNotificationSlice(context),

@@ -12,11 +12,15 @@ import type { ScheduleSlice } from './scheduleSlice';
 import type { SkipSlice } from './skipSlice';
 import type { TaskSlice } from './taskSlice';
 import type { TimerSlice } from './timerSlice';
+import type { ExportSlice } from './transferExportSlice';
+import type { ImportSlice } from './transferImportSlice';
 
 export type StoreState = ClockSlice &
   DataSlice &
   EventSlice &
+  ExportSlice &
   FeedbackSlice &
+  ImportSlice &
   LifecycleSlice &
   NotificationEventSlice &
   NotificationSlice &

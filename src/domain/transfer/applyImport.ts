@@ -1,0 +1,161 @@
+/** Merge and Replace: each returns the collections that the store then commits. */
+import type { PracticeData } from '../appData';
+import type { LocalDate } from '../dates';
+import { getMonthKey, listMonths, toDateInMonth } from '../dates';
+import { getDaysBefore, hasDay } from '../dayMasks';
+import type { EventsByMonth } from '../events';
+import {
+  countEvents,
+  getMonthEvents,
+  insertEvents,
+  listAllEvents,
+  listEventMonths,
+} from '../events';
+import { getPlannedDays } from '../plannedDays';
+import type { EarnedAward, Schedule, Task } from '../schemas';
+import { getMonthSummary } from '../summaries';
+import { createSchedule, DEFAULT_SCHEDULE_NAME, revisePlans } from '../tasks';
+import type { Now } from '../timeZones';
+import type { PracticeHistory } from './exportFile';
+import { checkRecordCount } from './importLimits';
+import type { ParsedImport } from './parseImport';
+
+/** Null without events. */
+export function getEventDateRange(eventsByMonth: EventsByMonth) {
+  const months = listEventMonths(eventsByMonth);
+  const [firstEvent] = getMonthEvents(eventsByMonth, months[0] ?? '');
+  const [lastEvent] = getMonthEvents(eventsByMonth, months[months.length - 1] ?? '').slice(-1);
+  return firstEvent && lastEvent ? { fromDate: firstEvent.date, toDate: lastEvent.date } : null;
+}
+
+function excludeExistingIds<Item extends { id: string }>(items: Item[], existing: Item[]): Item[] {
+  const existingIds = new Set(existing.map(item => item.id));
+  return items.filter(item => !existingIds.has(item.id));
+}
+
+/** The records of `imported` whose ids, or award codes, are not in `current`. */
+export function listAdditions(current: PracticeHistory, imported: PracticeHistory) {
+  return {
+    schedules: excludeExistingIds(imported.schedules, current.schedules),
+    tasks: excludeExistingIds(imported.tasks, current.tasks),
+    skipPeriods: excludeExistingIds(imported.skipPeriods, current.skipPeriods),
+    events: excludeExistingIds(
+      listAllEvents(imported.eventsByMonth),
+      listAllEvents(current.eventsByMonth),
+    ),
+    awards: imported.awards.filter(({ code }) => !current.awards.some(own => own.code === code)),
+  };
+}
+
+/**
+ * Moves each task whose schedule is absent into "My week", and brings every plan up to date from
+ * today. A deleted task keeps the id of its deleted schedule.
+ */
+function settleTasks(tasks: Task[], schedules: Schedule[], now: Now, newScheduleId: string) {
+  const scheduleIds = new Set(schedules.map(schedule => schedule.id));
+  const lacksSchedule = (task: Task) =>
+    task.deletedAt === null && !scheduleIds.has(task.scheduleId);
+  const defaultSchedule =
+    schedules.find(schedule => schedule.name === DEFAULT_SCHEDULE_NAME) ??
+    createSchedule(newScheduleId, DEFAULT_SCHEDULE_NAME, now.nowMs);
+  const needsNewSchedule = !scheduleIds.has(defaultSchedule.id) && tasks.some(lacksSchedule);
+
+  const allSchedules = needsNewSchedule ? [...schedules, defaultSchedule] : schedules;
+  const placedTasks = tasks.map(task =>
+    lacksSchedule(task) ? { ...task, scheduleId: defaultSchedule.id } : task,
+  );
+  return { schedules: allSchedules, tasks: revisePlans(placedTasks, allSchedules, now.today) };
+}
+
+/** The first date from `fromDate` to yesterday on which `task` is planned and has no event. */
+function findFirstMissedDate(
+  task: Task,
+  data: Omit<PracticeData, 'tasks'>,
+  fromDate: LocalDate,
+  today: LocalDate,
+): LocalDate | null {
+  for (const month of listMonths(getMonthKey(fromDate), getMonthKey(today))) {
+    const practisedDays = getMonthSummary(data.eventsByMonth, month).get(task.id)?.practisedDays;
+    const daysInRange = getDaysBefore(month, today) & ~getDaysBefore(month, fromDate);
+    const missedDays =
+      getPlannedDays(data.skipPeriods)(task)(month) & daysInRange & ~(practisedDays ?? 0);
+    for (let day = 1; missedDays !== 0; day += 1) {
+      if (hasDay(missedDays, day)) {
+        return toDateInMonth(month, day);
+      }
+    }
+  }
+  return null;
+}
+
+/** Leaves `task` unplanned from `endDate` on. `settleTasks` then resumes its plan from today. */
+function endPlan(task: Task, endDate: LocalDate): Task {
+  const earlierRevisions = task.planRevisions.filter(({ fromDate }) => fromDate < endDate);
+  const lastRevision = earlierRevisions.length > 0 ? [{ fromDate: endDate, weekdays: [] }] : [];
+  return { ...task, planRevisions: [...earlierRevisions, ...lastRevision] };
+}
+
+function keepEarlierAward(award: EarnedAward, importedAwards: EarnedAward[]): EarnedAward {
+  const imported = importedAwards.find(({ code }) => code === award.code);
+  return imported && imported.earnedAt < award.earnedAt ? imported : award;
+}
+
+/**
+ * Adds the records whose ids are new, and keeps the earlier date of each award. No day since the
+ * user's own first event becomes incomplete: a task from another app is planned from today only,
+ * and a Rondo task keeps its past plan up to the first such day that it missed.
+ */
+export function mergeImport(
+  current: PracticeHistory,
+  { source, history }: ParsedImport,
+  now: Now,
+  newScheduleId: string,
+): PracticeHistory {
+  const additions = listAdditions(current, history);
+  const skipPeriods = [...current.skipPeriods, ...additions.skipPeriods];
+  const eventsByMonth = insertEvents(current.eventsByMonth, additions.events);
+  const ownDates = getEventDateRange(current.eventsByMonth);
+
+  const addedTasks = additions.tasks.map(task => {
+    if (!ownDates) {
+      return task;
+    }
+    if (source !== 'rondo') {
+      return { ...task, planRevisions: [] };
+    }
+    const data = { skipPeriods, eventsByMonth };
+    const missedDate = findFirstMissedDate(task, data, ownDates.fromDate, now.today);
+    return missedDate ? endPlan(task, missedDate) : task;
+  });
+  const { schedules, tasks } = settleTasks(
+    [...current.tasks, ...addedTasks],
+    [...current.schedules, ...additions.schedules],
+    now,
+    newScheduleId,
+  );
+
+  // A history above the limits could be exported, but never imported again.
+  const subject = 'Together with what is on this phone, it has';
+  checkRecordCount('schedules', schedules.length, subject);
+  checkRecordCount('tasks', tasks.length, subject);
+  checkRecordCount('skipPeriods', skipPeriods.length, subject);
+  checkRecordCount('events', countEvents(eventsByMonth), subject);
+
+  const ownAwards = current.awards.map(award => keepEarlierAward(award, history.awards));
+  return {
+    schedules,
+    tasks,
+    skipPeriods,
+    eventsByMonth,
+    awards: [...ownAwards, ...additions.awards],
+  };
+}
+
+/** `newScheduleId` is used only if "My week" has to be created. */
+export function replaceWithImport(
+  { history }: ParsedImport,
+  now: Now,
+  newScheduleId: string,
+): PracticeHistory {
+  return { ...history, ...settleTasks(history.tasks, history.schedules, now, newScheduleId) };
+}

@@ -1,0 +1,113 @@
+import { toTimestamp } from '../domain/dates';
+import { listAllEvents } from '../domain/events';
+import type { Now } from '../domain/timeZones';
+import { writeExportCsv } from '../domain/transfer/exportCsv';
+import type { PracticeHistory } from '../domain/transfer/exportFile';
+import { createExportFile, writeExportJson } from '../domain/transfer/exportFile';
+import type { HistoryCounts } from '../domain/transfer/importPreview';
+import { countHistory } from '../domain/transfer/importPreview';
+import type { ProgressCallback } from '../domain/transfer/progress';
+import { scaleProgress } from '../domain/transfer/progress';
+import { salvageHistory, writeStoredValues } from '../storage/salvageHistory';
+import type { SliceContext } from './storeTypes';
+import type { FileFormat } from './transferFiles';
+import { createYieldingProgress, shareTextFile } from './transferFiles';
+
+export interface SalvageReport {
+  counts: HistoryCounts;
+  /** The collections that were not read in full: `tasks`, `events:2027-01` and so on. */
+  damagedCollections: string[];
+}
+
+/** One export runs at a time; a second call during it does nothing. */
+export interface ExportSlice {
+  /** 0..1 while an export runs, otherwise null. */
+  exportProgress: number | null;
+  /** Shares the history. Only a JSON export counts as the last export: a CSV cannot be imported. */
+  exportHistory: (format: FileFormat) => Promise<void>;
+  /** Shares the readable history, if there is any, and never writes to storage. Rejects on failure. */
+  exportReadableHistory: () => Promise<SalvageReport | null>;
+  /** Shares every stored key as it is, and never writes to storage. Rejects on failure. */
+  exportStoredValues: () => Promise<void>;
+}
+
+export const EXPORT_FAILURE_MESSAGE = 'Could not export. Free up some space and try again.';
+
+export function createExportSlice({ services, get, set }: SliceContext): ExportSlice {
+  const { clock, fileTransfer, storage } = services;
+
+  /** Null if another export is running. */
+  async function runExport<Result>(
+    exportFile: (now: Now, onProgress: ProgressCallback) => Promise<Result>,
+  ): Promise<Result | null> {
+    if (get().exportProgress !== null) {
+      return null;
+    }
+    set({ exportProgress: 0 });
+    try {
+      const onProgress = createYieldingProgress(clock, exportProgress => set({ exportProgress }));
+      return await exportFile(get().readNow(), onProgress);
+    } finally {
+      set({ exportProgress: null });
+    }
+  }
+
+  function shareJson(
+    name: string,
+    history: PracticeHistory,
+    now: Now,
+    onProgress: ProgressCallback,
+  ) {
+    return shareTextFile(fileTransfer, `${name}-${now.today}`, 'json', writeText =>
+      writeExportJson(createExportFile(history, now), writeText, onProgress),
+    );
+  }
+
+  async function shareBackup(now: Now, onProgress: ProgressCallback): Promise<void> {
+    if ((await shareJson('rondo-backup', get().data, now, onProgress)) === 'shared') {
+      get().updateSettings({ lastExportedAt: toTimestamp(now.nowMs) });
+    }
+  }
+
+  async function shareCsv(now: Now, onProgress: ProgressCallback): Promise<void> {
+    const events = listAllEvents(get().data.eventsByMonth);
+    await shareTextFile(fileTransfer, `rondo-entries-${now.today}`, 'csv', writeText =>
+      writeExportCsv(events, now.timeZone, writeText, onProgress),
+    );
+  }
+
+  return {
+    exportProgress: null,
+
+    async exportHistory(format) {
+      try {
+        await runExport(format === 'json' ? shareBackup : shareCsv);
+      } catch (error) {
+        console.warn('Exporting the history failed', error);
+        get().showToast({ message: EXPORT_FAILURE_MESSAGE, tone: 'error' });
+      }
+    },
+
+    exportReadableHistory: () =>
+      runExport(async (now, onProgress) => {
+        // After a render error the state is loaded, and can hold changes that are not stored yet.
+        const { history, damagedCollections } =
+          get().loadStatus === 'ready'
+            ? { history: get().data, damagedCollections: [] }
+            : await salvageHistory(storage, now, scaleProgress(onProgress, 0, 0.7));
+        const counts = countHistory(history);
+        if (counts.taskCount + counts.eventCount > 0) {
+          await shareJson('rondo-recovered', history, now, scaleProgress(onProgress, 0.7, 1));
+        }
+        return { counts, damagedCollections };
+      }),
+
+    async exportStoredValues() {
+      await runExport((now, onProgress) =>
+        shareTextFile(fileTransfer, `rondo-stored-data-${now.today}`, 'json', writeText =>
+          writeStoredValues(storage, writeText, onProgress),
+        ),
+      );
+    },
+  };
+}
