@@ -3,8 +3,10 @@ import type { Now } from '../src/domain/timeZones';
 import { createNow } from '../src/domain/timeZones';
 import { browserDateTimePicker } from './fakes/BrowserDateTimePicker';
 import { createBrowserFileTransfer } from './fakes/createBrowserFileTransfer';
+import { createBrowserAlertPlayer } from './fakes/createBrowserAlertPlayer';
 import { createFakeServices } from './fakes/createFakeServices';
 import { openBrowserStorage } from './fakes/openBrowserStorage';
+import { startDeliveries } from './fakes/startDeliveries';
 import { createLongHistory } from './scenarios/createLongHistory';
 import { createSampleData } from './scenarios/createSampleData';
 import { seedStorage } from './seedStorage';
@@ -27,9 +29,13 @@ export async function createPreviewServices(scenarioName: string | null) {
     }
   }
 
+  const fakeServices = createFakeServices({ timeZone, platform: 'android' });
+  startDeliveries(fakeServices.notifier);
+
   return {
-    ...createFakeServices({ timeZone }),
+    ...fakeServices,
     storage,
+    alertPlayer: createBrowserAlertPlayer(fakeServices.notifier),
     fileTransfer: createBrowserFileTransfer(),
     dateTimePicker: browserDateTimePicker,
     splashScreen: { hide: () => Promise.resolve() },

@@ -6,9 +6,11 @@
     <title>Rondo</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
     <div id="root"></div>
+    <aside id="panel" aria-label="Simulated phone"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,12 +1,14 @@
 /** The browser entry point. It passes fakes to the same `App` that `index.js` renders on a phone. */
 import './nativeApiShims';
 
+import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import { createAppStore } from '../src/store/createAppStore';
 import { createPreviewServices } from './createPreviewServices';
 import { emulateFontScale } from './emulateFontScale';
+import { PhonePanel } from './panel/PhonePanel';
 
 const parameters = new URLSearchParams(location.search);
 emulateFontScale(Number(parameters.get('fontScale') ?? 1));
@@ -16,8 +18,13 @@ const store = createAppStore(services);
 window.rondoPreview = { services, store };
 void store.getState().start();
 
-const rootElement = document.getElementById('root');
-if (!rootElement) {
-  throw new Error('index.html has no element with id "root"');
+function renderInto(elementId: string, content: ReactNode): void {
+  const element = document.getElementById(elementId);
+  if (!element) {
+    throw new Error(`index.html has no element with id "${elementId}"`);
+  }
+  createRoot(element).render(content);
 }
-createRoot(rootElement).render(<App services={services} store={store} />);
+
+renderInto('root', <App services={services} store={store} />);
+renderInto('panel', <PhonePanel services={services} />);

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
 import { createFakeLifecycle } from '../dev/fakes/createFakeLifecycle';
-import type { FakeNotifier } from '../dev/fakes/createFakeNotifier';
 import type { FakeServices } from '../dev/fakes/createFakeServices';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
+import { startDeliveries } from '../dev/fakes/startDeliveries';
 import { seedStorage } from '../dev/seedStorage';
 import type { NotificationPermission } from '../src/domain/notifications/notificationTypes';
 import { toEpochMs } from '../src/domain/timeZones';
@@ -19,28 +19,6 @@ export interface TestPhoneOptions {
   data?: AppDataOverrides;
   /** The default is `granted`. With `denied`, the app has stored that it asked. */
   permission?: NotificationPermission;
-}
-
-/** A longer delay overflows `setTimeout`. */
-const MAX_TIMEOUT_MS = 2 ** 31 - 1;
-
-/** Delivers each trigger at its instant while JS timers run. Returns the function that stops it. */
-function startDeliveries(notifier: FakeNotifier): () => void {
-  let timeout: ReturnType<typeof setTimeout> | undefined;
-  function scheduleDelivery(): void {
-    clearTimeout(timeout);
-    const delayMs = Math.min(Math.max(notifier.getNextDueMs() - Date.now(), 0), MAX_TIMEOUT_MS);
-    timeout = setTimeout(() => {
-      void notifier.deliverDue();
-      scheduleDelivery();
-    }, delayMs);
-  }
-  const unsubscribe = notifier.subscribe(scheduleDelivery);
-  scheduleDelivery();
-  return () => {
-    unsubscribe();
-    clearTimeout(timeout);
-  };
 }
 
 /** Android's process without UI, ended as soon as it has handled one notification event. */

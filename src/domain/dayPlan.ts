@@ -43,6 +43,11 @@ export function isDayComplete({ plannedTasks, doneCount }: DayPlan): boolean {
   return doneCount > 0 && doneCount === plannedTasks.length;
 }
 
+/** The done share of the planned tasks, 0..1. */
+export function getDayProgress({ plannedTasks, doneCount }: DayPlan): number {
+  return doneCount > 0 ? doneCount / plannedTasks.length : 0;
+}
+
 const LOOKAHEAD_DAY_COUNT = 90;
 
 /** The first day after `date` with a planned task, within `LOOKAHEAD_DAY_COUNT` days. */

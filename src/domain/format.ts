@@ -40,6 +40,16 @@ export function formatDiaryDate(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'shortWeekdayDayMonth' : 'long');
 }
 
+/** "Thu 14 Jan", "14 Jan – 20 Jan", with years unless both dates are in the year of `today`. */
+export function formatDateRange(fromDate: LocalDate, toDate: LocalDate, today: LocalDate): string {
+  const isCurrentYear = [fromDate, toDate].every(date => date.startsWith(today.slice(0, 4)));
+  if (fromDate === toDate) {
+    return formatDate(fromDate, isCurrentYear ? 'shortWeekdayDayMonth' : 'long');
+  }
+  const pattern = isCurrentYear ? 'shortDayMonth' : 'short';
+  return `${formatDate(fromDate, pattern)} – ${formatDate(toDate, pattern)}`;
+}
+
 /** "18:05", or "6:05 PM". */
 export function formatTimeOfDay(time: TimeOfDay, is24Hour: boolean): string {
   return is24Hour ? time : moment.utc(time, 'HH:mm').format('h:mm A');

@@ -5,7 +5,7 @@ import { OverlayHost } from '../ui/OverlayHost';
 import type { StackRoutes } from './routes';
 import { ToastHost } from './ToastHost';
 
-const ROUTES_WITHOUT_BAR: (keyof StackRoutes)[] = ['NoteSearch', 'Awards', 'Settings'];
+const ROUTES_WITHOUT_BAR: (keyof StackRoutes)[] = ['NoteSearch', 'DaysOff', 'Awards', 'Settings'];
 
 interface ScreenLayoutProps {
   routeName: keyof StackRoutes;

@@ -7,6 +7,7 @@ import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
+import { useNotificationNavigation } from './useNotificationNavigation';
 import { useOpenFinishedTimer } from './useOpenFinishedTimer';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -19,6 +20,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   useOpenFinishedTimer();
+  useNotificationNavigation();
   return (
     <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen name="Today" component={TodayScreen} />

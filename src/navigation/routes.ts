@@ -21,7 +21,8 @@ export type StackRoutes = {
   EventEditor: { date: LocalDate; eventId?: string; taskId?: string };
   NoteSearch: undefined;
   StarterPlans: { planId?: string };
-  DaysOff: undefined;
+  /** The form starts on `date`, or on today. */
+  DaysOff: { date?: LocalDate } | undefined;
   Awards: undefined;
   Settings: undefined;
 };

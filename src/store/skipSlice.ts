@@ -19,7 +19,12 @@ export function createSkipSlice({ get }: SliceContext): SkipSlice {
 
   return {
     addSkipPeriod(fields) {
-      const id = createUuid();
+      // Reusing the id of an equal period makes a repeated call add one period.
+      const { id = createUuid() } =
+        get().data.skipPeriods.find(
+          ({ taskId, fromDate, toDate }) =>
+            taskId === fields.taskId && fromDate === fields.fromDate && toDate === fields.toDate,
+        ) ?? {};
       replaceSkipPeriod(id, { id, ...fields });
       get().showUndoToast(
         fields.taskId ? 'Skipped. Your streak is safe.' : 'Break saved. Your streak is safe.',

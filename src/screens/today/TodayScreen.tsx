@@ -1,5 +1,69 @@
+import { useMemo, useState } from 'react';
+
+import type { LocalDate } from '../../domain/dates';
+import { getDayPlan } from '../../domain/dayPlan';
+import { formatDate } from '../../domain/format';
+import { useAppStore } from '../../hooks/useAppStore';
+import { usePracticeData } from '../../hooks/usePracticeData';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/TabScreen';
+import { NotificationBanner } from '../shared/NotificationBanner';
+import { DaySummaryCard } from './DaySummaryCard';
+import { FirstRun } from './FirstRun';
+import { PlannedTaskList } from './PlannedTaskList';
+import { RestDay } from './RestDay';
+import { SkippedTaskList } from './SkippedTaskList';
+import { UnplannedEventList } from './UnplannedEventList';
+
+/** The date that the screen shows. A selection ends when the date rolls over. */
+function useSelectedDate(today: LocalDate) {
+  const [selection, setSelection] = useState({ selectedOn: today, date: today });
+  const selectDate = (date: LocalDate) => setSelection({ selectedOn: today, date });
+  return [selection.selectedOn === today ? selection.date : today, selectDate] as const;
+}
 
 export function TodayScreen() {
-  return <TabScreen title="Today">{null}</TabScreen>;
+  const navigation = useStackNavigation();
+  const today = useAppStore(state => state.today);
+  const data = usePracticeData();
+  const [date, selectDate] = useSelectedDate(today);
+  const dayPlan = useMemo(() => getDayPlan(data, date), [data, date]);
+  const hasPlannedTasks = dayPlan.plannedTasks.length > 0;
+  const isFirstRun = data.tasks.length === 0;
+
+  return (
+    <TabScreen
+      title={formatDate(date, 'weekday')}
+      subtitle={formatDate(date, 'dayMonth')}
+      actions={
+        <>
+          {date !== today && (
+            <Button variant="text" label="Back to today" onPress={() => selectDate(today)} />
+          )}
+          <IconButton
+            icon="settings"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <NotificationBanner placement="today" />
+      {isFirstRun ? <FirstRun /> : <DaySummaryCard dayPlan={dayPlan} onSelectDate={selectDate} />}
+      {!isFirstRun &&
+        (hasPlannedTasks ? <PlannedTaskList dayPlan={dayPlan} /> : <RestDay dayPlan={dayPlan} />)}
+      <SkippedTaskList dayPlan={dayPlan} />
+      <UnplannedEventList events={dayPlan.unplannedEvents} />
+      {hasPlannedTasks && (
+        <Button
+          variant="link"
+          icon="palm"
+          label="Skip a task or take a break"
+          onPress={() => navigation.navigate('DaysOff', { date })}
+        />
+      )}
+    </TabScreen>
+  );
 }
