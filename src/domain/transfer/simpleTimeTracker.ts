@@ -50,11 +50,12 @@ export async function convertTimeTrackerTable(
   const activitiesByName = new Map<string, Activity>();
   const dateOrder = await findDateOrder(table, scaleProgress(onProgress, 0, 0.2));
 
+  /** Spellings that differ only in letter case or Unicode form are one activity. */
   function getActivity(name: string): Activity {
+    const key = name.normalize('NFKC').toLowerCase();
     const activity =
-      activitiesByName.get(name) ??
-      builder.addActivity(name, { isDaily: false, isArchived: false });
-    activitiesByName.set(name, activity);
+      activitiesByName.get(key) ?? builder.addActivity(name, { isDaily: false, isArchived: false });
+    activitiesByName.set(key, activity);
     return activity;
   }
 
@@ -69,7 +70,7 @@ export async function convertTimeTrackerTable(
     }
     const startMs = readDateTime(row, START_COLUMN, dateOrder, now.timeZone);
     const startedAt = toTimestamp(startMs);
-    builder.addEntry(getActivity(row.getCell(NAME_COLUMN).normalize('NFC')), {
+    builder.addEntry(getActivity(row.getCell(NAME_COLUMN)), {
       key: startedAt,
       date: toLocalDate(startMs, now.timeZone),
       startedAt,

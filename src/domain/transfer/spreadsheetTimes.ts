@@ -1,4 +1,6 @@
 /** Reads dates and times as an app writes them, and as a spreadsheet rewrites them on saving. */
+import moment from 'moment';
+
 import { MS_PER_MINUTE } from '../dates';
 import { DATE_LIMITS } from '../limits';
 import { localDateSchema } from '../schemas';
@@ -12,6 +14,7 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | null;
 const DATE_TIME_PATTERN =
   /^(\d{1,4})([-/.])(\d{1,2})\2(\d{1,4}),?[T\s]+(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*([AP]M)?\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/](\d{1,2})[-/]/;
+const MONTH_NAME_PATTERN = /^(\d{1,2})[ -]([a-z]{3})[a-z]*[ -]/i;
 const MONTHS_PER_YEAR = 12;
 const EXPECTED_FORM = 'Write it like 2027-01-31 18:30:00.';
 
@@ -22,6 +25,14 @@ export function detectDateOrder(text: string): DateOrder {
     return 'dayFirst';
   }
   return Number(second) > MONTHS_PER_YEAR ? 'monthFirst' : null;
+}
+
+/** Rewrites "4 Jan 2027" as "4.1.2027". An unknown month becomes 0, which is then refused. */
+function replaceMonthName(text: string): string {
+  return text.replace(MONTH_NAME_PATTERN, (_match, day: string, name: string) => {
+    const monthNames = moment.monthsShort().map(monthName => monthName.toLowerCase());
+    return `${day}.${monthNames.indexOf(name.toLowerCase()) + 1}.`;
+  });
 }
 
 function joinDate(year: string, month: string, day: string): string {
@@ -65,7 +76,7 @@ export function readDateTime(
   const text = row.getCell(column);
   const refuse = (fault: string) => row.refuse(`has ${quoteText(text)} in “${column}”, ${fault}`);
   const match =
-    DATE_TIME_PATTERN.exec(text) ?? refuse(`which is not a date and time. ${EXPECTED_FORM}`);
+    DATE_TIME_PATTERN.exec(replaceMonthName(text)) ?? refuse(`which is not a date and time. ${EXPECTED_FORM}`);
   const date =
     toIsoDateText(match.slice(1, 5), dateOrder) ??
     refuse(`where the day and the month are ambiguous. ${EXPECTED_FORM}`);
