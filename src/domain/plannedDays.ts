@@ -14,7 +14,7 @@ export function coversDate(skipPeriod: SkipPeriod, date: LocalDate): boolean {
   return skipPeriod.fromDate <= date && date <= skipPeriod.toDate;
 }
 
-function getScheduledDays(revisions: PlanRevision[], month: MonthKey): DayMask {
+export function getScheduledDays(revisions: PlanRevision[], month: MonthKey): DayMask {
   let days = 0;
   // Each revision overrides the earlier ones from its `fromDate` on.
   for (const { fromDate, weekdays } of revisions) {
@@ -25,7 +25,7 @@ function getScheduledDays(revisions: PlanRevision[], month: MonthKey): DayMask {
 }
 
 /** Keyed by task id, where null means every task, then by month. Visits each skip once. */
-function indexSkippedDays(skipPeriods: SkipPeriod[]) {
+export const indexSkippedDays = memoizeByIdentity((skipPeriods: SkipPeriod[]) => {
   const daysByTask = new Map<string | null, Map<MonthKey, DayMask>>();
   for (const { taskId, fromDate, toDate } of skipPeriods) {
     const daysByMonth = daysByTask.get(taskId) ?? new Map<MonthKey, DayMask>();
@@ -36,7 +36,7 @@ function indexSkippedDays(skipPeriods: SkipPeriod[]) {
     }
   }
   return daysByTask;
-}
+});
 
 /** Called as `getPlannedDays(skipPeriods)(task)(month)`; each level is cached. */
 export const getPlannedDays = memoizeByIdentity((skipPeriods: SkipPeriod[]) => {

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // With large text the duration wraps below the title.
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '65%' },
   note: { marginTop: SPACING.xs },
 });

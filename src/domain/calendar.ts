@@ -1,0 +1,161 @@
+import type { PracticeData } from './appData';
+import type { LocalDate, MonthKey, WeekStart } from './dates';
+import {
+  countDaysInMonth,
+  DAYS_PER_WEEK,
+  getMonthKey,
+  getWeekday,
+  listWeekdays,
+  toDateInMonth,
+} from './dates';
+import type { DayMask } from './dayMasks';
+import { hasDay } from './dayMasks';
+import type { EventsByMonth } from './events';
+import { getMonthEvents, listEventMonths } from './events';
+import { formatCount, formatDate, formatDuration, formatEntryCount } from './format';
+import { DATE_LIMITS } from './limits';
+import { memoizeByIdentity } from './memoize';
+import { getScheduledDays, indexSkippedDays } from './plannedDays';
+import type { PracticeEvent } from './schemas';
+import { findById } from './tasks';
+
+const SHADE_COUNT = 4;
+
+export interface CalendarDay {
+  date: LocalDate;
+  eventCount: number;
+  totalSec: number;
+  /** 0..3, by the share of the month's longest day. Null without events. */
+  shadeIndex: number | null;
+  /** `break` excuses every task; `skip` excuses at least one task that is scheduled that day. */
+  dayOff: 'break' | 'skip' | null;
+}
+
+export interface CalendarMonth {
+  month: MonthKey;
+  days: CalendarDay[];
+  totalSec: number;
+  practisedDayCount: number;
+}
+
+/** Keyed by date; holds only the dates with events. */
+const sumEventsByDate = memoizeByIdentity((events: PracticeEvent[]) => {
+  const totalsByDate = new Map<LocalDate, { eventCount: number; totalSec: number }>();
+  for (const { date, durationSec } of events) {
+    const totals = totalsByDate.get(date);
+    if (totals) {
+      totals.eventCount += 1;
+      totals.totalSec += durationSec;
+    } else {
+      totalsByDate.set(date, { eventCount: 1, totalSec: durationSec });
+    }
+  }
+  return totalsByDate;
+});
+
+function getDaysOff({ tasks, skipPeriods }: PracticeData, month: MonthKey) {
+  let breakDays: DayMask = 0;
+  let skipDays: DayMask = 0;
+  indexSkippedDays(skipPeriods).forEach((daysByMonth, taskId) => {
+    const coveredDays = daysByMonth.get(month) ?? 0;
+    if (taskId === null) {
+      breakDays = coveredDays;
+    } else if (coveredDays !== 0) {
+      const revisions = findById(tasks, taskId)?.planRevisions ?? [];
+      skipDays |= coveredDays & getScheduledDays(revisions, month);
+    }
+  });
+  return { breakDays, skipDays };
+}
+
+export function getCalendarMonth(data: PracticeData, month: MonthKey): CalendarMonth {
+  const totalsByDate = sumEventsByDate(getMonthEvents(data.eventsByMonth, month));
+  const dailySec = Array.from(totalsByDate.values(), totals => totals.totalSec);
+  const longestDaySec = Math.max(...dailySec);
+  const { breakDays, skipDays } = getDaysOff(data, month);
+
+  const days = Array.from({ length: countDaysInMonth(month) }, (_, index): CalendarDay => {
+    const dayOfMonth = index + 1;
+    const date = toDateInMonth(month, dayOfMonth);
+    const totals = totalsByDate.get(date);
+    const skip = hasDay(skipDays, dayOfMonth) ? 'skip' : null;
+    return {
+      date,
+      eventCount: totals?.eventCount ?? 0,
+      totalSec: totals?.totalSec ?? 0,
+      shadeIndex: totals ? Math.ceil((totals.totalSec / longestDaySec) * SHADE_COUNT) - 1 : null,
+      dayOff: hasDay(breakDays, dayOfMonth) ? 'break' : skip,
+    };
+  });
+  return {
+    month,
+    days,
+    totalSec: dailySec.reduce((sum, daySec) => sum + daySec, 0),
+    practisedDayCount: totalsByDate.size,
+  };
+}
+
+/** Rows of seven cells. A cell outside the month is null. */
+export function splitIntoWeeks({ month, days }: CalendarMonth, weekStart: WeekStart) {
+  const leadingCount = listWeekdays(weekStart).indexOf(getWeekday(toDateInMonth(month, 1)));
+  const weekCount = Math.ceil((leadingCount + days.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_day, columnIndex) => days[weekIndex * DAYS_PER_WEEK + columnIndex - leadingCount] ?? null,
+    ),
+  );
+}
+
+/** The date to select on opening `month`: today, else its last date with events, else its first. */
+export function getInitialDate(
+  eventsByMonth: EventsByMonth,
+  month: MonthKey,
+  today: LocalDate,
+): LocalDate {
+  if (month === getMonthKey(today)) {
+    return today;
+  }
+  const events = getMonthEvents(eventsByMonth, month);
+  return events[events.length - 1]?.date ?? toDateInMonth(month, 1);
+}
+
+export function isMonthWithinLimits(month: MonthKey): boolean {
+  return month >= getMonthKey(DATE_LIMITS.min) && month <= getMonthKey(DATE_LIMITS.max);
+}
+
+/** Descending, without gaps. Covers the events, `shownMonth`, this year and the year before. */
+export function listCalendarYears(
+  eventsByMonth: EventsByMonth,
+  shownMonth: MonthKey,
+  today: LocalDate,
+): number[] {
+  const parseYear = (text: string) => Number(text.slice(0, 4));
+  const years = [...listEventMonths(eventsByMonth), shownMonth, today].map(parseYear);
+  const lastYear = Math.max(...years);
+  const firstYear = Math.min(...years, parseYear(today) - 1);
+  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => lastYear - index);
+}
+
+/** "9 h 30 min on 11 days". */
+export function describeCalendarMonth({ totalSec, practisedDayCount }: CalendarMonth): string {
+  return practisedDayCount === 0
+    ? 'No entries this month'
+    : `${formatDuration(totalSec)} on ${formatCount(practisedDayCount, 'day')}`;
+}
+
+const DAY_OFF_DESCRIPTIONS = { break: 'day off', skip: 'task skipped' };
+
+/** The text equivalent of a cell: "Thursday 14 January, today, 2 entries, 1 h 4 min". */
+export function describeCalendarDay(day: CalendarDay, today: LocalDate): string {
+  const hasEvents = day.eventCount > 0;
+  return [
+    formatDate(day.date, 'weekdayDayMonth'),
+    day.date === today && 'today',
+    hasEvents && `${formatEntryCount(day.eventCount)}, ${formatDuration(day.totalSec)}`,
+    !hasEvents && day.date <= today && 'nothing practised',
+    day.dayOff && DAY_OFF_DESCRIPTIONS[day.dayOff],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

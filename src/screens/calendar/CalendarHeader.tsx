@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { MonthKey } from '../../domain/dates';
+import { toDateInMonth } from '../../domain/dates';
+import { formatDate } from '../../domain/format';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { PressableScale } from '../../ui/PressableScale';
+import { GUTTER, SPACING } from '../../ui/theme/tokens';
+
+/** The header width at which "September 2027" fits beside the buttons, at the default text size. */
+const FULL_TITLE_MIN_WIDTH = 390;
+const MAX_FONT_SCALE = 1.4;
+
+interface CalendarHeaderProps {
+  month: MonthKey;
+  subtitle: string;
+  onOpenPicker: () => void;
+  onShiftMonth: (monthCount: number) => void;
+}
+
+export function CalendarHeader({
+  month,
+  subtitle,
+  onOpenPicker,
+  onShiftMonth,
+}: CalendarHeaderProps) {
+  const navigation = useStackNavigation();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const firstDate = toDateInMonth(month, 1);
+  const fullTitle = formatDate(firstDate, 'monthYear');
+  const isNarrow = width / fontScale < FULL_TITLE_MIN_WIDTH;
+
+  return (
+    <View style={styles.header} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <PressableScale
+        role="button"
+        label={`Choose month, ${fullTitle}, ${subtitle}`}
+        aria-live="polite"
+        pressedScale={0.98}
+        onPress={onOpenPicker}
+        style={styles.titleButton}
+      >
+        <View style={styles.titleRow}>
+          <AppText
+            variant="title"
+            isHeader
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {isNarrow ? formatDate(firstDate, 'shortMonthYear') : fullTitle}
+          </AppText>
+          <Icon name="chevron-down" size={16} color="onSurfaceVariant" strokeWidth={2.4} />
+        </View>
+        <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {subtitle}
+        </AppText>
+      </PressableScale>
+      <View style={styles.actions}>
+        <IconButton
+          icon="search"
+          label="Search notes"
+          onPress={() => navigation.navigate('NoteSearch')}
+        />
+        <IconButton icon="chevron-left" label="Previous month" onPress={() => onShiftMonth(-1)} />
+        <IconButton icon="chevron-right" label="Next month" onPress={() => onShiftMonth(1)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+  titleButton: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: 6 },
+});

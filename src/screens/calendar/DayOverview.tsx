@@ -1,0 +1,96 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LocalDate } from '../../domain/dates';
+import type { DayPlan } from '../../domain/dayPlan';
+import { getDayPlan } from '../../domain/dayPlan';
+import { formatDate, formatDuration } from '../../domain/format';
+import { coversDate } from '../../domain/plannedDays';
+import type { PracticeEvent, SkipPeriod } from '../../domain/schemas';
+import { sumDurationSec } from '../../domain/summaries';
+import { useAppStore } from '../../hooks/useAppStore';
+import { usePracticeData } from '../../hooks/usePracticeData';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { ListRow } from '../../ui/ListRow';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
+
+interface DayOverviewProps {
+  date: LocalDate;
+  events: PracticeEvent[];
+}
+
+/** What precedes a day's events: its title, why it is a day off, and the empty state. */
+export function DayOverview({ date, events }: DayOverviewProps) {
+  const navigation = useStackNavigation();
+  const data = usePracticeData();
+  const isFuture = useAppStore(state => date > state.today);
+  const dayPlan = useMemo(() => getDayPlan(data, date), [data, date]);
+  const dayOff = describeDayOff(dayPlan, data.skipPeriods);
+  const hasEvents = events.length > 0;
+  const addAction = {
+    label: 'Add entry',
+    onPress: () => navigation.navigate('EventEditor', { date }),
+  };
+
+  return (
+    <View style={styles.overview}>
+      <SectionTitle
+        title={formatDate(date, 'weekdayDay')}
+        detail={hasEvents ? formatDuration(sumDurationSec(events)) : undefined}
+        action={isFuture ? undefined : addAction}
+        style={styles.title}
+      />
+      {dayOff && (
+        <ListRow
+          {...dayOff}
+          badge={{ icon: 'palm', color: 'sky' }}
+          onPress={() => navigation.navigate('DaysOff')}
+          style={styles.row}
+        />
+      )}
+      {!hasEvents && (
+        <ListRow
+          badge={{ icon: isFuture ? 'calendar' : 'notebook-pen', color: 'slate' }}
+          title={isFuture ? 'Still to come' : 'Nothing practised'}
+          subtitle={describeEmptyDay(dayPlan, isFuture)}
+          style={styles.row}
+        />
+      )}
+    </View>
+  );
+}
+
+function describeDayOff({ date, skippedTasks }: DayPlan, skipPeriods: SkipPeriod[]) {
+  const breakPeriod = skipPeriods.find(
+    skipPeriod => skipPeriod.taskId === null && coversDate(skipPeriod, date),
+  );
+  if (breakPeriod) {
+    const { fromDate, toDate } = breakPeriod;
+    const range = `${formatDate(fromDate, 'shortDayMonth')} – ${formatDate(toDate, 'shortDayMonth')}`;
+    return {
+      title: fromDate === toDate ? 'Day off' : `On a break, ${range}`,
+      subtitle: 'A day off never breaks a streak.',
+    };
+  }
+  if (skippedTasks.length > 0) {
+    return {
+      title: `Skipped: ${skippedTasks.map(task => task.name).join(', ')}`,
+      subtitle: 'A skipped task never breaks a streak.',
+    };
+  }
+  return null;
+}
+
+function describeEmptyDay({ plannedTasks }: DayPlan, isFuture: boolean): string {
+  if (plannedTasks.length > 0) {
+    return `Planned: ${plannedTasks.map(({ task }) => task.name).join(', ')}`;
+  }
+  return isFuture ? 'Nothing is planned for this day.' : 'Practised anyway? Add an entry.';
+}
+
+const styles = StyleSheet.create({
+  overview: { marginTop: 2 },
+  title: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
+  row: { marginBottom: SPACING.sm },
+});
