@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { App } from '../src/App';
 import type { DateTimePickerProps } from '../src/services/DateTimePicker';
+import type { StoreState } from '../src/store/storeTypes';
 import type { TestPhoneOptions } from './createTestPhone';
 import { createTestPhone } from './createTestPhone';
 
@@ -31,6 +32,12 @@ export async function renderApp(options?: TestPhoneOptions) {
     phone,
     services: phone.services,
     getState: phone.getState,
+    /** Runs a store action or a fake's method, as something outside the screen would. */
+    run: (action: (state: StoreState) => unknown) =>
+      act(async () => {
+        await action(phone.getState());
+        await phone.advanceClock(0);
+      }),
     advanceClock: (seconds: number) => act(() => phone.advanceClock(seconds)),
     /** Puts the app in the background for `seconds`, with JS timers stopped, and brings it back. */
     spendInBackground: (seconds: number) =>

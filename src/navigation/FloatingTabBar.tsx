@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomFade } from '../ui/BottomFade';
 import type { IconName } from '../ui/Icon';
 import { GUTTER, SPACING } from '../ui/theme/tokens';
 import { useTheme } from '../ui/theme/useTheme';
@@ -37,18 +38,21 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   // The container includes the overhang, because Android ignores touches outside a parent.
   return (
-    <View style={[styles.container, position]}>
-      <View role="tablist" style={[styles.bar, barColors]}>
-        {renderTab('Today', 'sun')}
-        {renderTab('Schedule', 'columns')}
-        <View style={styles.timerSlot} />
-        {renderTab('Calendar', 'calendar')}
-        {renderTab('Statistics', 'chart-line')}
+    <>
+      <BottomFade height={bottomOffset + TAB_BAR_HEIGHT + TAB_BAR_OVERHANG} />
+      <View style={[styles.container, position]}>
+        <View role="tablist" style={[styles.bar, barColors]}>
+          {renderTab('Today', 'sun')}
+          {renderTab('Schedule', 'columns')}
+          <View style={styles.timerSlot} />
+          {renderTab('Calendar', 'calendar')}
+          {renderTab('Statistics', 'chart-line')}
+        </View>
+        <View style={styles.timerButton}>
+          <TimerTabButton />
+        </View>
       </View>
-      <View style={styles.timerButton}>
-        <TimerTabButton />
-      </View>
-    </View>
+    </>
   );
 }
 

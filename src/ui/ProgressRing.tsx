@@ -44,7 +44,7 @@ export function ProgressRing({
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedProgress.get()),
     // A round cap draws a dot even when the arc has no length.
-    strokeOpacity: animatedProgress.get() > 0 ? 1 : 0,
+    strokeOpacity: circumference * animatedProgress.get() >= 0.5 ? 1 : 0,
   }));
   const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
 

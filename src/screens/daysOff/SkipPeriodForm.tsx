@@ -60,7 +60,7 @@ export function SkipPeriodForm({ initialDate, onSaved }: SkipPeriodFormProps) {
         Days off keep your streak and silence your reminders.
       </AppText>
       <FieldButton
-        label="Time off from"
+        label="What to skip"
         value={findById(tasks, taskId ?? undefined)?.name ?? ALL_TASKS_LABEL}
         onPress={() => setIsChoosingTask(true)}
       />
@@ -85,7 +85,7 @@ export function SkipPeriodForm({ initialDate, onSaved }: SkipPeriodFormProps) {
       />
       <Button label="Save" onPress={save} style={styles.save} />
       <OptionSheet
-        title="Time off from"
+        title="What to skip"
         isVisible={isChoosingTask}
         onDismiss={() => setIsChoosingTask(false)}
         options={taskOptions}

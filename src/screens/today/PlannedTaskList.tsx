@@ -7,7 +7,7 @@ import { useAppStore, useStoreApi } from '../../hooks/useAppStore';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { SPACING } from '../../ui/theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { useHaptics } from '../../ui/useHaptics';
 import { describePlannedTask } from './dayTexts';
 import { PlannedTaskRow } from './PlannedTaskRow';
@@ -78,5 +78,5 @@ export function PlannedTaskList({ dayPlan: { date, plannedTasks } }: { dayPlan: 
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm, marginTop: -SPACING.sm },
-  title: { minHeight: 44, marginBottom: -SPACING.sm },
+  title: { alignContent: 'center', minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.sm },
 });

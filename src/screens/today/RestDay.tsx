@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LocalDate } from '../../domain/dates';
 import { addDays } from '../../domain/dates';
-import type { DayPlan } from '../../domain/dayPlan';
 import { findNextDayPlan } from '../../domain/dayPlan';
 import { formatDate } from '../../domain/format';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -17,7 +17,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { describePlannedTask } from './dayTexts';
 
 /** A day with nothing planned: the way to the Schedule, and the next planned day. */
-export function RestDay({ dayPlan: { date, skippedTasks } }: { dayPlan: DayPlan }) {
+export function RestDay({ date }: { date: LocalDate }) {
   const navigation = useStackNavigation();
   const today = useAppStore(state => state.today);
   const data = usePracticeData();
@@ -28,9 +28,6 @@ export function RestDay({ dayPlan: { date, skippedTasks } }: { dayPlan: DayPlan 
     [data, isToday, today],
   );
 
-  if (skippedTasks.length > 0) {
-    return null;
-  }
   return (
     <>
       <View style={styles.message}>

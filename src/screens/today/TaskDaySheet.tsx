@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../domain/dates';
 import type { PlannedTask } from '../../domain/dayPlan';
-import { formatClock, formatDate } from '../../domain/format';
+import { formatDuration, formatDate } from '../../domain/format';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -25,7 +25,7 @@ export function TaskDaySheet({ date, plannedTask, onDismiss }: TaskDaySheetProps
     const options = events.map((event): SheetOption => ({
       key: event.id,
       icon: event.source === 'timer' ? 'timer' : 'check',
-      label: `${formatClock(event.durationSec)} at ${formatTimestamp(event.startedAt)}`,
+      label: `${formatDuration(event.durationSec)} at ${formatTimestamp(event.startedAt)}`,
       description: 'Edit or delete this entry',
       onPress: () => navigation.navigate('EventEditor', { date, eventId: event.id }),
     }));

@@ -40,7 +40,7 @@ export function TodayScreen() {
       actions={
         <>
           {date !== today && (
-            <Button variant="text" label="Back to today" onPress={() => selectDate(today)} />
+            <IconButton icon="rotate-ccw" label="Back to today" onPress={() => selectDate(today)} />
           )}
           <IconButton
             icon="settings"
@@ -52,10 +52,10 @@ export function TodayScreen() {
     >
       <NotificationBanner placement="today" />
       {isFirstRun ? <FirstRun /> : <DaySummaryCard dayPlan={dayPlan} onSelectDate={selectDate} />}
-      {!isFirstRun &&
-        (hasPlannedTasks ? <PlannedTaskList dayPlan={dayPlan} /> : <RestDay dayPlan={dayPlan} />)}
+      {hasPlannedTasks && <PlannedTaskList dayPlan={dayPlan} />}
       <SkippedTaskList dayPlan={dayPlan} />
       <UnplannedEventList events={dayPlan.unplannedEvents} />
+      {!isFirstRun && !hasPlannedTasks && <RestDay date={date} />}
       {hasPlannedTasks && (
         <Button
           variant="link"
