@@ -5,7 +5,8 @@ import type { LocalDate } from '../domain/dates';
 
 export type TabRoutes = {
   Today: undefined;
-  Schedule: undefined;
+  /** Without `scheduleId`, the tab shows every schedule that is not paused. */
+  Schedule: { scheduleId?: string } | undefined;
   Calendar: undefined;
   Statistics: undefined;
 };

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFrame } from './ScreenFrame';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
@@ -13,6 +17,7 @@ interface StackScreenProps extends StackHeaderProps {
   /** Pass false when the child is a FlatList, which then sets its own gutter and bottom inset. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -21,6 +26,7 @@ export function StackScreen({
   footer,
   isScrollable = true,
   contentStyle,
+  scrollRef,
   children,
   ...headerProps
 }: StackScreenProps) {
@@ -37,6 +43,7 @@ export function StackScreen({
       <StackHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={heightAboveKeyboard + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

@@ -1,5 +1,114 @@
-import { ScreenFrame } from '../../ui/ScreenFrame';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-export function TaskEditorScreen() {
-  return <ScreenFrame>{null}</ScreenFrame>;
+import { useAppStore } from '../../hooks/useAppStore';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useTask } from '../../hooks/useTask';
+import type { StackScreenProps } from '../../navigation/routes';
+import { createUuid } from '../../store/createUuid';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { FormInput } from '../../ui/FormInput';
+import { IconButton } from '../../ui/IconButton';
+import { StackScreen } from '../../ui/StackScreen';
+import { SPACING } from '../../ui/theme/tokens';
+import { AppearanceField } from './AppearanceField';
+import { FieldRow } from './FieldRow';
+import { MoreOptions } from './MoreOptions';
+import { PlannedMinutesField } from './PlannedMinutesField';
+import { ReminderField, ReminderNotice } from './ReminderField';
+import { ScheduleField } from './ScheduleField';
+import { ScrollTarget } from './ScrollTarget';
+import { StartTimeField } from './StartTimeField';
+import { TimerFields } from './TimerFields';
+import { useTaskForm } from './useTaskForm';
+import { WeekdaysField } from './WeekdaysField';
+
+export function TaskEditorScreen({ navigation, route }: StackScreenProps<'TaskEditor'>) {
+  const editedTask = useTask(route.params.taskId);
+  const saveTask = useAppStore(state => state.saveTask);
+  const deleteTask = useAppStore(state => state.deleteTask);
+  const [taskId] = useState(() => editedTask?.id ?? createUuid());
+  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const form = useTaskForm(editedTask, route.params.scheduleId);
+  const { discardDialog, leaveWithoutPrompt } = useDiscardGuard(form.formState.isDirty);
+
+  const scrollToOffset = (y: number) => scrollRef.current?.scrollTo({ y });
+  const handleSave = form.createSubmitHandler(({ scheduleId, fields }) => {
+    saveTask(taskId, scheduleId, fields);
+    leaveWithoutPrompt();
+  });
+  const handleDelete = () => {
+    setIsDeleteVisible(false);
+    deleteTask(taskId);
+    // The screen below is the deleted task's detail.
+    leaveWithoutPrompt(() => navigation.popToTop());
+  };
+
+  return (
+    <StackScreen
+      title={editedTask ? 'Edit task' : 'New task'}
+      backKind="close"
+      onBack={() => navigation.goBack()}
+      actions={
+        editedTask && (
+          <IconButton
+            variant="plain"
+            icon="trash"
+            color="error"
+            label="Delete task"
+            onPress={() => setIsDeleteVisible(true)}
+          />
+        )
+      }
+      scrollRef={scrollRef}
+      footer={<Button label="Save" onPress={handleSave} />}
+    >
+      <View style={styles.nameRow}>
+        <AppearanceField form={form} />
+        <FormInput
+          form={form}
+          name="name"
+          label="Name"
+          placeholder="Guitar, Spanish, Running…"
+          style={styles.name}
+        />
+      </View>
+      <ScrollTarget form={form} name="weekdays" onScrollRequest={scrollToOffset}>
+        <WeekdaysField form={form} />
+      </ScrollTarget>
+      <ScrollTarget form={form} name="startTime" onScrollRequest={scrollToOffset}>
+        <FieldRow>
+          <ScheduleField form={form} />
+          <StartTimeField form={form} />
+        </FieldRow>
+      </ScrollTarget>
+      <TimerFields form={form} />
+      <FieldRow>
+        <PlannedMinutesField form={form} />
+        <ReminderField form={form} />
+      </FieldRow>
+      <ReminderNotice form={form} />
+      <MoreOptions form={form} />
+      {editedTask && (
+        <ConfirmDialog
+          isVisible={isDeleteVisible}
+          onDismiss={() => setIsDeleteVisible(false)}
+          title={`Delete ${editedTask.name}?`}
+          message="It leaves your week and its reminders stop. Its past entries stay in your history."
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={handleDelete}
+        />
+      )}
+      {discardDialog}
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  name: { flex: 1 },
+});

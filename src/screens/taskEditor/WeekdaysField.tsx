@@ -1,0 +1,66 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { listWeekdays } from '../../domain/dates';
+import { formatWeekday } from '../../domain/format';
+import { toggleWeekday } from '../../domain/forms/taskForm';
+import { useAppStore } from '../../hooks/useAppStore';
+import { AppText } from '../../ui/AppText';
+import { FieldGroup } from '../../ui/FieldGroup';
+import { PressableScale } from '../../ui/PressableScale';
+import { CORNERS, MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
+import { useTheme } from '../../ui/theme/useTheme';
+import type { TaskForm } from './useTaskForm';
+
+export function WeekdaysField({ form }: { form: TaskForm }) {
+  const { colors } = useTheme();
+  const weekStart = useAppStore(state => state.data.settings.weekStart);
+  const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
+  const checkedColors = { backgroundColor: colors.brand, borderColor: colors.brand };
+  const uncheckedColors = {
+    backgroundColor: colors.surface,
+    borderColor: fieldState.invalid ? colors.error : colors.outlineVariant,
+  };
+
+  return (
+    <FieldGroup label="Days" error={fieldState.error?.message}>
+      <View role="group" aria-label="Days" style={styles.row}>
+        {listWeekdays(weekStart).map(weekday => {
+          const isChecked = field.value.includes(weekday);
+          return (
+            <PressableScale
+              key={weekday}
+              role="checkbox"
+              label={formatWeekday(weekday, 'long')}
+              aria-checked={isChecked}
+              haptic="selection"
+              onPress={() => field.onChange(toggleWeekday(field.value, weekday))}
+              style={[styles.day, isChecked ? checkedColors : uncheckedColors]}
+            >
+              <AppText
+                variant="captionStrong"
+                color={isChecked ? 'onBrand' : 'onSurface'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {formatWeekday(weekday, 'short')}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    borderWidth: 1,
+    borderRadius: CORNERS.badge,
+  },
+});
