@@ -30,6 +30,12 @@ export function createNotificationReconciler({
   let scheduledTimeZone = clock.getTimeZone();
   let shownOngoing: OngoingNotification | null = null;
 
+  /** A skip makes an alert overdue while its trigger is still set for later; that one is stale. */
+  function isAwaitingDelivery(id: string, { pendingIds, displayedIds }: SystemNotifications) {
+    const isSetForLater = (scheduledTriggers.get(id)?.fireAtMs ?? 0) > clock.getNowMs();
+    return pendingIds.includes(id) && !displayedIds.includes(id) && !isSetForLater;
+  }
+
   async function cancelTriggers(ids: string[]): Promise<void> {
     if (ids.length > 0) {
       await notifier.cancel(ids);
@@ -68,34 +74,28 @@ export function createNotificationReconciler({
   }
 
   return {
-    async applyPlan(plan, { pendingIds, displayedIds }) {
+    async applyPlan(plan, system) {
       // iOS stores a trigger as a wall-clock time, so a zone change moves every instant.
       const timeZone = clock.getTimeZone();
       if (timeZone !== scheduledTimeZone) {
         scheduledTriggers.clear();
         scheduledTimeZone = timeZone;
       }
-      const pendingIdSet = new Set(pendingIds);
       const plannedIds = new Set(plan.triggers.map(({ id }) => id));
-      const undeliveredIds = plan.overdueIds.filter(
-        id => pendingIdSet.has(id) && !displayedIds.includes(id),
-      );
-      const knownIds = new Set([...pendingIds, ...scheduledTriggers.keys()]);
-      const obsoleteIds = [...knownIds].filter(
+      const pendingIds = new Set(system.pendingIds);
+      const undeliveredIds = plan.overdueIds.filter(id => isAwaitingDelivery(id, system));
+      const obsoleteIds = [...new Set([...pendingIds, ...scheduledTriggers.keys()])].filter(
         id => !plannedIds.has(id) && !undeliveredIds.includes(id),
       );
+      const isUpToDate = (trigger: Trigger) =>
+        pendingIds.has(trigger.id) && isEqualContent(scheduledTriggers.get(trigger.id), trigger);
       const changedTriggers = plan.triggers.filter(
-        trigger =>
-          !undeliveredIds.includes(trigger.id) &&
-          !(
-            pendingIdSet.has(trigger.id) &&
-            isEqualContent(scheduledTriggers.get(trigger.id), trigger)
-          ),
+        trigger => !isUpToDate(trigger) && !undeliveredIds.includes(trigger.id),
       );
 
       // Cancelling first keeps the pending count within the system's limit throughout.
       await cancelTriggers(obsoleteIds);
-      await updateDisplayed(plan, displayedIds);
+      await updateDisplayed(plan, system.displayedIds);
       for (const trigger of changedTriggers) {
         await scheduleTrigger(trigger);
       }
