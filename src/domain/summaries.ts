@@ -22,6 +22,7 @@ export interface TaskTotals extends Totals {
 export interface TaskMonthSummary extends TaskTotals {
   /** The days with at least one event. */
   practisedDays: DayMask;
+  hasNote: boolean;
 }
 
 /** Keyed by task id. */
@@ -45,6 +46,7 @@ export const summarizeEvents = memoizeByIdentity((events: PracticeEvent[]): Mont
         occasionCount: 0,
         repetitionCount: 0,
         practisedDays: 0,
+        hasNote: false,
       };
       summaries.set(event.taskId, summary);
     }
@@ -53,6 +55,7 @@ export const summarizeEvents = memoizeByIdentity((events: PracticeEvent[]): Mont
     summary.occasionCount += event.completed ? 1 : 0;
     summary.repetitionCount += event.repetitions ?? 0;
     summary.practisedDays |= dateMask;
+    summary.hasNote ||= Boolean(event.note);
   }
   return summaries;
 });

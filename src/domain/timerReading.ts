@@ -2,6 +2,7 @@
 import { formatClock } from './format';
 import type { IntervalPhase } from './intervals';
 import { getIntervalLengthSec, listPhases } from './intervals';
+import { clamp } from './limits';
 import type { IntervalConfig, TimerSession } from './schemas';
 import { getElapsedSec, getPracticeSec } from './timer';
 
@@ -47,6 +48,16 @@ export function getIntervalReading(config: IntervalConfig, clockSec: number): In
     doneSec,
     leftSec: getIntervalLengthSec(config) - doneSec,
   };
+}
+
+/** For each round, the fraction of its work and following rest that is done: 0..1. */
+export function listRoundProgress(config: IntervalConfig, doneSec: number): number[] {
+  const { workSec, restSec, rounds } = config;
+  const cycleSec = workSec + restSec;
+  return Array.from({ length: rounds }, (_, index) => {
+    const roundLengthSec = index === rounds - 1 ? workSec : cycleSec;
+    return clamp((doneSec - index * cycleSec) / roundLengthSec, { min: 0, max: 1 });
+  });
 }
 
 /** The duration of a finished session. It needs no instant, because its clock has stopped. */

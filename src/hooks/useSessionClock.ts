@@ -8,7 +8,7 @@ import { useAppStore } from './useAppStore';
  * Returns `selector(clockSec)` and re-renders only when that value changes. It is evaluated on the
  * session's own second boundaries, while the session runs and the app is in the foreground.
  */
-export function useSessionClock<Value extends string | number | boolean>(
+export function useSessionClockSelector<Value extends string | number | boolean>(
   session: TimerSession,
   selector: (clockSec: number) => Value,
 ): Value {
@@ -34,4 +34,9 @@ export function useSessionClock<Value extends string | number | boolean>(
   );
 
   return useSyncExternalStore(subscribe, () => selector(getClockSec(session, getNowMs())));
+}
+
+/** Returns `getClockSec` of the session, and re-renders each time it changes. */
+export function useSessionClock(session: TimerSession): number {
+  return useSessionClockSelector(session, clockSec => clockSec);
 }

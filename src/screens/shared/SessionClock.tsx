@@ -1,7 +1,7 @@
 import type { TimerSession } from '../../domain/schemas';
 import { formatSessionClock } from '../../domain/timerReading';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useSessionClock } from '../../hooks/useSessionClock';
+import { useSessionClockSelector } from '../../hooks/useSessionClock';
 import type { AppTextProps } from '../../ui/AppText';
 import { AppText } from '../../ui/AppText';
 
@@ -14,7 +14,9 @@ export function SessionClock(textProps: SessionClockProps) {
 }
 
 function ClockText({ session, ...textProps }: SessionClockProps & { session: TimerSession }) {
-  const clockText = useSessionClock(session, clockSec => formatSessionClock(session, clockSec));
+  const clockText = useSessionClockSelector(session, clockSec =>
+    formatSessionClock(session, clockSec),
+  );
   return (
     <AppText variant="clockCaption" {...textProps}>
       {clockText}
