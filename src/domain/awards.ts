@@ -66,3 +66,10 @@ export function evaluateAwards(data: AwardData, now: Now): (EarnedAward & { code
     .filter(({ earnedAt, progress, target }) => earnedAt === null && progress === target)
     .map(({ code }) => ({ code, earnedAt: toTimestamp(now.nowMs) }));
 }
+
+/** The locked award with the largest share of its target; of equal ones, the first. */
+export function findClosestAward(awards: AwardStatus[]): AwardStatus | undefined {
+  const lockedAwards = awards.filter(award => award.earnedAt === null);
+  const shares = lockedAwards.map(({ progress, target }) => progress / target);
+  return lockedAwards[shares.indexOf(Math.max(...shares))];
+}

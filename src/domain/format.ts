@@ -131,3 +131,19 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatEntryCount(eventCount: number): string {
   return formatCount(eventCount, 'entry', 'entries');
 }
+
+/** Rounds down, so that a milestone shows only once reached: "1,240 h". Below an hour: "45 min". */
+export function formatWholeHours(totalSec: number): string {
+  return totalSec < SECONDS_PER_HOUR
+    ? formatDuration(totalSec)
+    : `${formatInteger(splitDuration(totalSec).hours)} h`;
+}
+
+/** `share` is 0..1. Only an exact 0 shows as "0%", and only an exact 1 as "100%". */
+export function formatPercent(share: number): string {
+  const percent = Math.round(share * 100);
+  if (percent === 0 && share > 0) {
+    return '<1%';
+  }
+  return `${percent === 100 && share < 1 ? 99 : percent}%`;
+}

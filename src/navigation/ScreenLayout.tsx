@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AwardToastHost } from '../screens/awards/AwardToastHost';
 import { OverlayHost } from '../ui/OverlayHost';
 import type { StackRoutes } from './routes';
 import { ToastHost } from './ToastHost';
@@ -21,6 +22,7 @@ export function ScreenLayout({ routeName, children }: ScreenLayoutProps) {
       {isFocused && (
         <ToastHost placement={ROUTES_WITHOUT_BAR.includes(routeName) ? 'bottom' : 'aboveBar'} />
       )}
+      {isFocused && <AwardToastHost />}
     </OverlayHost>
   );
 }
