@@ -14,9 +14,8 @@ import type { EventsByMonth } from './events';
 import { getMonthEvents, listEventMonths } from './events';
 import { formatCount, formatDate, formatDuration, formatEntryCount } from './format';
 import { DATE_LIMITS } from './limits';
-import { memoizeByIdentity } from './memoize';
 import { getScheduledDays, indexSkippedDays } from './plannedDays';
-import type { PracticeEvent } from './schemas';
+import { sumEventsByDate } from './summaries';
 import { findById } from './tasks';
 
 const SHADE_COUNT = 4;
@@ -37,21 +36,6 @@ export interface CalendarMonth {
   totalSec: number;
   practisedDayCount: number;
 }
-
-/** Keyed by date; holds only the dates with events. */
-const sumEventsByDate = memoizeByIdentity((events: PracticeEvent[]) => {
-  const totalsByDate = new Map<LocalDate, { eventCount: number; totalSec: number }>();
-  for (const { date, durationSec } of events) {
-    const totals = totalsByDate.get(date);
-    if (totals) {
-      totals.eventCount += 1;
-      totals.totalSec += durationSec;
-    } else {
-      totalsByDate.set(date, { eventCount: 1, totalSec: durationSec });
-    }
-  }
-  return totalsByDate;
-});
 
 function getDaysOff({ tasks, skipPeriods }: PracticeData, month: MonthKey) {
   let breakDays: DayMask = 0;

@@ -1,6 +1,6 @@
 /** Figures over a range of dates, assembled from values that are cached per month. */
 import type { LocalDate, MonthKey } from './dates';
-import { countDaysInMonth, getDayOfMonth, getMonthKey, listMonths, toDayNumber } from './dates';
+import { getMonthKey, listMonths, toDayNumber } from './dates';
 import type { EventsByMonth } from './events';
 import { getMonthEvents, listEventMonths } from './events';
 import { memoizeByIdentity, memoizeByValue } from './memoize';
@@ -9,6 +9,7 @@ import type { MonthSummary, TaskTotals } from './summaries';
 import {
   getAllTimeTotalsByTask,
   getMonthSummary,
+  sumEventsByDate,
   summarizeEvents,
   sumTotalsByTask,
 } from './summaries';
@@ -21,8 +22,6 @@ export interface DateRange {
 
 /** A task id, or null for every task. */
 export type TaskFilter = string | null;
-
-const MAX_DAYS_PER_MONTH = 31;
 
 export function countRangeDays({ fromDate, toDate }: DateRange): number {
   return toDayNumber(toDate) - toDayNumber(fromDate) + 1;
@@ -42,30 +41,24 @@ export function getTaskMonthEvents(
   return taskFilter === null ? events : filterEventsByTask(events)(taskFilter);
 }
 
-/** `events` must be within one month. Index 0 of the result is day 1; the length is always 31. */
-export const sumSecByDay = memoizeByIdentity((events: PracticeEvent[]): readonly number[] => {
-  const secByDay = new Array<number>(MAX_DAYS_PER_MONTH).fill(0);
-  for (const { date, durationSec } of events) {
-    const dayIndex = getDayOfMonth(date) - 1;
-    secByDay[dayIndex] = (secByDay[dayIndex] ?? 0) + durationSec;
-  }
-  return secByDay;
-});
-
 /** The seconds practised on each date of `range`, in order. */
 export function listDailySec(
   eventsByMonth: EventsByMonth,
-  { fromDate, toDate }: DateRange,
+  range: DateRange,
   taskFilter: TaskFilter,
 ): number[] {
-  const fromMonth = getMonthKey(fromDate);
-  const toMonth = getMonthKey(toDate);
-  return listMonths(fromMonth, toMonth).flatMap(month =>
-    sumSecByDay(getTaskMonthEvents(eventsByMonth, month, taskFilter)).slice(
-      month === fromMonth ? getDayOfMonth(fromDate) - 1 : 0,
-      month === toMonth ? getDayOfMonth(toDate) : countDaysInMonth(month),
-    ),
-  );
+  const dailySecs = new Array<number>(countRangeDays(range)).fill(0);
+  const firstDayNumber = toDayNumber(range.fromDate);
+  for (const month of listMonths(getMonthKey(range.fromDate), getMonthKey(range.toDate))) {
+    sumEventsByDate(getTaskMonthEvents(eventsByMonth, month, taskFilter)).forEach(
+      ({ totalSec }, date) => {
+        if (isInRange(date, range)) {
+          dailySecs[toDayNumber(date) - firstDayNumber] = totalSec;
+        }
+      },
+    );
+  }
+  return dailySecs;
 }
 
 export function sumValues(values: readonly number[]): number {

@@ -1,4 +1,4 @@
-import type { MonthKey } from './dates';
+import type { LocalDate, MonthKey } from './dates';
 import { getDayOfMonth } from './dates';
 import type { DayMask } from './dayMasks';
 import { toDayMask } from './dayMasks';
@@ -63,6 +63,21 @@ export const summarizeEvents = memoizeByIdentity((events: PracticeEvent[]): Mont
 export function getMonthSummary(eventsByMonth: EventsByMonth, month: MonthKey): MonthSummary {
   return summarizeEvents(getMonthEvents(eventsByMonth, month));
 }
+
+/** Keyed by date; holds only the dates with events. */
+export const sumEventsByDate = memoizeByIdentity((events: PracticeEvent[]) => {
+  const totalsByDate = new Map<LocalDate, { eventCount: number; totalSec: number }>();
+  for (const { date, durationSec } of events) {
+    const totals = totalsByDate.get(date);
+    if (totals) {
+      totals.eventCount += 1;
+      totals.totalSec += durationSec;
+    } else {
+      totalsByDate.set(date, { eventCount: 1, totalSec: durationSec });
+    }
+  }
+  return totalsByDate;
+});
 
 function addTotals(target: Totals, addend: Totals): void {
   target.totalSec += addend.totalSec;
