@@ -6,6 +6,7 @@ import { CALENDAR_STATES } from './states/calendar';
 import { TASK_DETAIL_STATES } from './states/taskDetail';
 import { STATISTICS_STATES } from './states/statistics';
 import { SETTINGS_STATES } from './states/settings';
+import { NOTIFICATION_BANNER_STATES } from './states/notificationBanner';
 
 export const SCREEN_STATES = [
   ...TODAY_STATES,
@@ -16,4 +17,5 @@ export const SCREEN_STATES = [
   ...TASK_DETAIL_STATES,
   ...STATISTICS_STATES,
   ...SETTINGS_STATES,
+  ...NOTIFICATION_BANNER_STATES,
 ];
