@@ -1,6 +1,7 @@
 /** Reads what it can from storage that failed to load. Nothing here writes to the storage. */
 import type { z } from 'zod';
 
+import type { MonthKey } from '../domain/dates';
 import type { Now } from '../domain/timeZones';
 import type { PracticeHistory, TextWriter } from '../domain/transfer/exportFile';
 import { normalizeRecords } from '../domain/transfer/normalizeRecords';
@@ -11,10 +12,11 @@ import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { getCollectionMonth } from './collections';
 import { INDEX_KEY, parseIndex } from './storageIndex';
 
-export interface SalvagedHistory {
-  history: PracticeHistory;
-  /** The collections that were not read in full: `tasks`, `events:2027-01` and so on. */
+/** What was not read in full. */
+export interface StorageDamage {
+  /** The collections other than events: `tasks`, `awards` and so on. */
   damagedCollections: string[];
+  damagedMonths: MonthKey[];
 }
 
 /** A key is its collection's name, then `:2`, `:3` and so on for further parts. */
@@ -61,7 +63,7 @@ export async function salvageHistory(
   storage: KeyValueStorage,
   now: Now,
   onProgress: ProgressCallback,
-): Promise<SalvagedHistory> {
+): Promise<StorageDamage & { history: PracticeHistory }> {
   type RecordName = keyof FileRecords;
   const records: FileRecords = {
     schedules: [],
@@ -71,7 +73,7 @@ export async function salvageHistory(
     events: [],
   };
   const seenIds = new Set<string>();
-  const damagedCollections = new Set<string>();
+  const damagedNames = new Set<string>();
 
   /** Returns false for an invalid record. A repeated id is dropped, as an export must not have one. */
   function addRecord(name: RecordName, value: unknown): boolean {
@@ -96,14 +98,17 @@ export async function salvageHistory(
       const { values, isIntact } = splitRecords((await readValue(storage, key)) ?? '');
       const results = values.map(value => addRecord(name, value));
       if (!isIntact || results.includes(false)) {
-        damagedCollections.add(collectionName);
+        damagedNames.add(collectionName);
       }
     }
     await onProgress((keyIndex + 1) / keys.length);
   }
   return {
     history: normalizeRecords(records, now),
-    damagedCollections: Array.from(damagedCollections),
+    damagedCollections: Array.from(damagedNames).filter(name => !getCollectionMonth(name)),
+    damagedMonths: Array.from(damagedNames)
+      .flatMap(name => getCollectionMonth(name) ?? [])
+      .sort(),
   };
 }
 

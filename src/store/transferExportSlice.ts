@@ -8,35 +8,36 @@ import type { HistoryCounts } from '../domain/transfer/importPreview';
 import { countHistory } from '../domain/transfer/importPreview';
 import type { ProgressCallback } from '../domain/transfer/progress';
 import { scaleProgress } from '../domain/transfer/progress';
+import type { StorageDamage } from '../storage/salvageHistory';
 import { salvageHistory, writeStoredValues } from '../storage/salvageHistory';
 import type { SliceContext } from './storeTypes';
 import type { FileFormat } from './transferFiles';
 import { createYieldingProgress, shareTextFile } from './transferFiles';
 
-export interface SalvageReport {
+export interface SalvageReport extends StorageDamage {
   counts: HistoryCounts;
-  /** The collections that were not read in full: `tasks`, `events:2027-01` and so on. */
-  damagedCollections: string[];
+  /** False when no task or event could be read, so that nothing was shared. */
+  hasFile: boolean;
 }
 
-/** One export runs at a time; a second call during it does nothing. */
+/** One export runs at a time. A failure shows an error toast, and no action rejects. */
 export interface ExportSlice {
   /** 0..1 while an export runs, otherwise null. */
   exportProgress: number | null;
   /** Shares the history. Only a JSON export counts as the last export: a CSV cannot be imported. */
   exportHistory: (format: FileFormat) => Promise<void>;
-  /** Shares the readable history, if there is any, and never writes to storage. Rejects on failure. */
+  /** Shares the readable history, if there is any, and never writes to storage. */
   exportReadableHistory: () => Promise<SalvageReport | null>;
-  /** Shares every stored key as it is, and never writes to storage. Rejects on failure. */
+  /** Shares every stored key as it is, and never writes to storage. */
   exportStoredValues: () => Promise<void>;
 }
 
-export const EXPORT_FAILURE_MESSAGE = 'Could not export. Free up some space and try again.';
+const EXPORT_FAILURE_MESSAGE = 'Could not export. Check that your phone has free space.';
 
 export function createExportSlice({ services, get, set }: SliceContext): ExportSlice {
   const { clock, fileTransfer, storage } = services;
 
-  /** Null if another export is running. */
+  /** Null if the export fails, or if another one is running. */
   async function runExport<Result>(
     exportFile: (now: Now, onProgress: ProgressCallback) => Promise<Result>,
   ): Promise<Result | null> {
@@ -47,6 +48,10 @@ export function createExportSlice({ services, get, set }: SliceContext): ExportS
     try {
       const onProgress = createYieldingProgress(clock, exportProgress => set({ exportProgress }));
       return await exportFile(get().readNow(), onProgress);
+    } catch (error) {
+      console.warn('Exporting failed', error);
+      get().showToast({ message: EXPORT_FAILURE_MESSAGE, tone: 'error' });
+      return null;
     } finally {
       set({ exportProgress: null });
     }
@@ -80,26 +85,22 @@ export function createExportSlice({ services, get, set }: SliceContext): ExportS
     exportProgress: null,
 
     async exportHistory(format) {
-      try {
-        await runExport(format === 'json' ? shareBackup : shareCsv);
-      } catch (error) {
-        console.warn('Exporting the history failed', error);
-        get().showToast({ message: EXPORT_FAILURE_MESSAGE, tone: 'error' });
-      }
+      await runExport(format === 'json' ? shareBackup : shareCsv);
     },
 
     exportReadableHistory: () =>
       runExport(async (now, onProgress) => {
         // After a render error the state is loaded, and can hold changes that are not stored yet.
-        const { history, damagedCollections } =
+        const { history, ...damage } =
           get().loadStatus === 'ready'
-            ? { history: get().data, damagedCollections: [] }
+            ? { history: get().data, damagedCollections: [], damagedMonths: [] }
             : await salvageHistory(storage, now, scaleProgress(onProgress, 0, 0.7));
         const counts = countHistory(history);
-        if (counts.taskCount + counts.eventCount > 0) {
+        const hasFile = counts.taskCount + counts.eventCount > 0;
+        if (hasFile) {
           await shareJson('rondo-recovered', history, now, scaleProgress(onProgress, 0.7, 1));
         }
-        return { counts, damagedCollections };
+        return { ...damage, counts, hasFile };
       }),
 
     async exportStoredValues() {

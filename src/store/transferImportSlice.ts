@@ -78,16 +78,17 @@ export function createImportSlice({ services, get, set }: SliceContext): ImportS
     setImportState({ status: 'preview', preview: createImportPreview(get().data, parsed) });
   }
 
-  async function saveImport(mode: ImportMode, parsed: ParsedImport): Promise<void> {
-    const now = get().readNow();
-    if (mode === 'merge') {
-      get().commit(mergeImport(get().data, parsed, now, createUuid()));
-      await get().waitForWrites();
-    } else {
-      await get().commitAfterWrite(replaceWithImport(parsed, now, createUuid()));
-      // A visible Undo would bring back a record of the history that was removed.
-      set({ toast: null });
-    }
+  /** Resolves with false if the write failed. The merge then stays, and the next save retries it. */
+  async function saveMerge(parsed: ParsedImport): Promise<boolean> {
+    get().commit(mergeImport(get().data, parsed, get().readNow(), createUuid()));
+    await get().waitForWrites();
+    return get().toast?.tone !== 'error';
+  }
+
+  /** Rejects if the write fails, and then changes nothing. */
+  async function saveReplacement(parsed: ParsedImport): Promise<boolean> {
+    await get().commitAfterWrite(replaceWithImport(parsed, get().readNow(), createUuid()));
+    return true;
   }
 
   return {
@@ -121,13 +122,16 @@ export function createImportSlice({ services, get, set }: SliceContext): ImportS
         return;
       }
       parsedImport = null;
-      setImportState({ status: 'saving' });
+      // A visible Undo could bring back a record of the history that Replace removes.
+      set({ importState: { status: 'saving' }, toast: null });
       await yieldToEventLoop();
       try {
-        await saveImport(mode, applyMinutesPerTick(parsed, minutesPerTick));
+        const saveImport = mode === 'merge' ? saveMerge : saveReplacement;
+        const isStored = await saveImport(applyMinutesPerTick(parsed, minutesPerTick));
         const { source, addedCounts, fileCounts } = importState.preview;
         const counts = mode === 'merge' ? addedCounts : fileCounts;
-        setImportState({ status: 'done', mode, source, counts });
+        // The result would cover the toast that reports the failed write.
+        setImportState(isStored ? { status: 'done', mode, source, counts } : { status: 'idle' });
       } catch (error) {
         showFailure(error, 'writeFailed');
       }

@@ -15,7 +15,7 @@ export const COLLECTIONS = {
   schedules: { singular: 'Schedule', plural: 'schedules', maxCount: 1000 },
   tasks: { singular: 'Task', plural: 'tasks', maxCount: 2000 },
   events: { singular: 'Entry', plural: 'entries', maxCount: 200_000 },
-  skipPeriods: { singular: 'Skip', plural: 'skips', maxCount: 20_000 },
+  skipPeriods: { singular: 'Break', plural: 'breaks', maxCount: 20_000 },
   awards: { singular: 'Award', plural: 'awards', maxCount: 100 },
 };
 

@@ -76,7 +76,8 @@ export function readDateTime(
   const text = row.getCell(column);
   const refuse = (fault: string) => row.refuse(`has ${quoteText(text)} in “${column}”, ${fault}`);
   const match =
-    DATE_TIME_PATTERN.exec(replaceMonthName(text)) ?? refuse(`which is not a date and time. ${EXPECTED_FORM}`);
+    DATE_TIME_PATTERN.exec(replaceMonthName(text)) ??
+    refuse(`which is not a date and time. ${EXPECTED_FORM}`);
   const date =
     toIsoDateText(match.slice(1, 5), dateOrder) ??
     refuse(`where the day and the month are ambiguous. ${EXPECTED_FORM}`);

@@ -1,0 +1,40 @@
+import { formatCount, formatDate } from '../../domain/format';
+import { describeCounts, joinPhrases } from '../../domain/transfer/describeImport';
+import type { SalvageReport } from '../../store/transferExportSlice';
+
+const MAX_NAMED_MONTH_COUNT = 3;
+
+const COLLECTION_PHRASES: Record<string, string> = {
+  schedules: 'schedules',
+  tasks: 'tasks',
+  skipPeriods: 'breaks',
+  awards: 'awards',
+};
+
+function describeDamage({ damagedCollections, damagedMonths }: SalvageReport): string {
+  const phrases = damagedCollections.map(name => `your ${COLLECTION_PHRASES[name] ?? name}`);
+  if (damagedMonths.length > 0) {
+    const monthsText =
+      damagedMonths.length > MAX_NAMED_MONTH_COUNT
+        ? formatCount(damagedMonths.length, 'month')
+        : joinPhrases(damagedMonths.map(month => formatDate(`${month}-01`, 'monthYear')));
+    phrases.push(`the entries of ${monthsText}`);
+  }
+  return phrases.length > 0
+    ? `Some or all of ${joinPhrases(phrases)} could not be read.`
+    : 'Nothing was left out.';
+}
+
+/** What the recovery export holds, and what it lacks. */
+export function describeSalvage(report: SalvageReport): { title: string; text: string } {
+  if (!report.hasFile) {
+    return {
+      title: 'No history could be read',
+      text: 'There is no file to export. Restart your phone and try again, or share the stored data.',
+    };
+  }
+  return {
+    title: 'Your history is in the file',
+    text: `It has ${describeCounts(report.counts)}. ${describeDamage(report)}`,
+  };
+}
