@@ -9,19 +9,19 @@ import type {
 import { TIMER_ACTION_LABELS, TIMER_ACTIONS } from '../../domain/notifications/notificationTypes';
 import { getNotificationData } from './notifeeEvents';
 
-type TimerState = OngoingNotification['state'];
+type OngoingState = OngoingNotification['state'];
 
 const TIMER_THREAD_ID = 'timer';
 
 /** Notifee's default for each option is true. */
 const NO_PRESENTATION = { alert: false, badge: false, sound: false, banner: false, list: false };
 
-function getCategoryId(state: TimerState): string {
+function getCategoryId(state: OngoingState): string {
   return `timer-${state}`;
 }
 
 /** Each action opens the app: a background launch connects no scene, so no JS would start. */
-function createCategory(state: TimerState): IOSNotificationCategory {
+function createCategory(state: OngoingState): IOSNotificationCategory {
   return {
     id: getCategoryId(state),
     actions: TIMER_ACTIONS[state].map(id => ({
