@@ -24,7 +24,7 @@ export interface CalendarDay {
   date: LocalDate;
   eventCount: number;
   totalSec: number;
-  /** 0..3, by the share of the month's longest day. Null without events. */
+  /** 0..3, relative to the other days of the month. Null without events. */
   shadeIndex: number | null;
   /** `break` excuses every task; `skip` excuses at least one task that is scheduled that day. */
   dayOff: 'break' | 'skip' | null;
@@ -52,10 +52,21 @@ function getDaysOff({ tasks, skipPeriods }: PracticeData, month: MonthKey) {
   return { breakDays, skipDays };
 }
 
+/**
+ * Divides the range of `dailySec` evenly among the shades. The range starts no higher than half
+ * the longest day, so that days of nearly equal length share a shade.
+ */
+function createShadeScale(dailySec: number[]) {
+  const maxSec = Math.max(...dailySec);
+  const minSec = Math.min(...dailySec, maxSec / 2);
+  return (totalSec: number) =>
+    Math.min(Math.floor(((totalSec - minSec) / (maxSec - minSec)) * SHADE_COUNT), SHADE_COUNT - 1);
+}
+
 export function getCalendarMonth(data: PracticeData, month: MonthKey): CalendarMonth {
   const totalsByDate = sumEventsByDate(getMonthEvents(data.eventsByMonth, month));
   const dailySec = Array.from(totalsByDate.values(), totals => totals.totalSec);
-  const longestDaySec = Math.max(...dailySec);
+  const getShadeIndex = createShadeScale(dailySec);
   const { breakDays, skipDays } = getDaysOff(data, month);
 
   const days = Array.from({ length: countDaysInMonth(month) }, (_, index): CalendarDay => {
@@ -67,7 +78,7 @@ export function getCalendarMonth(data: PracticeData, month: MonthKey): CalendarM
       date,
       eventCount: totals?.eventCount ?? 0,
       totalSec: totals?.totalSec ?? 0,
-      shadeIndex: totals ? Math.ceil((totals.totalSec / longestDaySec) * SHADE_COUNT) - 1 : null,
+      shadeIndex: totals ? getShadeIndex(totals.totalSec) : null,
       dayOff: hasDay(breakDays, dayOfMonth) ? 'break' : skip,
     };
   });

@@ -11,8 +11,10 @@ import { IconButton } from '../../ui/IconButton';
 import { PressableScale } from '../../ui/PressableScale';
 import { GUTTER, SPACING } from '../../ui/theme/tokens';
 
-/** The header width at which "September 2027" fits beside the buttons, at the default text size. */
-const FULL_TITLE_MIN_WIDTH = 390;
+/** The gutters, the three buttons and the title's chevron. */
+const RESERVED_WIDTH = 194;
+/** An upper bound on the mean width of a title's characters, at the default text size. */
+const TITLE_CHARACTER_WIDTH = 14.5;
 const MAX_FONT_SCALE = 1.4;
 
 interface CalendarHeaderProps {
@@ -33,7 +35,9 @@ export function CalendarHeader({
   const [width, setWidth] = useState(windowWidth);
   const firstDate = toDateInMonth(month, 1);
   const fullTitle = formatDate(firstDate, 'monthYear');
-  const isNarrow = width / fontScale < FULL_TITLE_MIN_WIDTH;
+  const fullTitleWidth =
+    fullTitle.length * TITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const isAbbreviated = fullTitleWidth > width - RESERVED_WIDTH;
 
   return (
     <View style={styles.header} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
@@ -52,7 +56,7 @@ export function CalendarHeader({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.title}
           >
-            {isNarrow ? formatDate(firstDate, 'shortMonthYear') : fullTitle}
+            {isAbbreviated ? formatDate(firstDate, 'shortMonthYear') : fullTitle}
           </AppText>
           <Icon name="chevron-down" size={16} color="onSurfaceVariant" strokeWidth={2.4} />
         </View>

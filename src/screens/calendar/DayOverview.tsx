@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../domain/dates';
 import type { DayPlan } from '../../domain/dayPlan';
 import { getDayPlan } from '../../domain/dayPlan';
-import { formatDate, formatDuration } from '../../domain/format';
+import { formatDate, formatDateRange, formatDuration } from '../../domain/format';
 import { coversDate } from '../../domain/plannedDays';
 import type { PracticeEvent, SkipPeriod } from '../../domain/schemas';
 import { sumDurationSec } from '../../domain/summaries';
@@ -24,9 +24,10 @@ interface DayOverviewProps {
 export function DayOverview({ date, events }: DayOverviewProps) {
   const navigation = useStackNavigation();
   const data = usePracticeData();
-  const isFuture = useAppStore(state => date > state.today);
+  const today = useAppStore(state => state.today);
+  const isFuture = date > today;
   const dayPlan = useMemo(() => getDayPlan(data, date), [data, date]);
-  const dayOff = describeDayOff(dayPlan, data.skipPeriods);
+  const dayOff = describeDayOff(dayPlan, data.skipPeriods, today);
   const hasEvents = events.length > 0;
   const addAction = {
     label: 'Add entry',
@@ -61,15 +62,19 @@ export function DayOverview({ date, events }: DayOverviewProps) {
   );
 }
 
-function describeDayOff({ date, skippedTasks }: DayPlan, skipPeriods: SkipPeriod[]) {
+function describeDayOff(
+  { date, skippedTasks }: DayPlan,
+  skipPeriods: SkipPeriod[],
+  today: LocalDate,
+) {
   const breakPeriod = skipPeriods.find(
     skipPeriod => skipPeriod.taskId === null && coversDate(skipPeriod, date),
   );
   if (breakPeriod) {
     const { fromDate, toDate } = breakPeriod;
-    const range = `${formatDate(fromDate, 'shortDayMonth')} – ${formatDate(toDate, 'shortDayMonth')}`;
     return {
-      title: fromDate === toDate ? 'Day off' : `On a break, ${range}`,
+      title:
+        fromDate === toDate ? 'Day off' : `On a break, ${formatDateRange(fromDate, toDate, today)}`,
       subtitle: 'A day off never breaks a streak.',
     };
   }
@@ -86,7 +91,7 @@ function describeEmptyDay({ plannedTasks }: DayPlan, isFuture: boolean): string 
   if (plannedTasks.length > 0) {
     return `Planned: ${plannedTasks.map(({ task }) => task.name).join(', ')}`;
   }
-  return isFuture ? 'Nothing is planned for this day.' : 'Practised anyway? Add an entry.';
+  return isFuture ? 'Nothing is planned for this day.' : 'Forgot to log something? Add an entry.';
 }
 
 const styles = StyleSheet.create({
