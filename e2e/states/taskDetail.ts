@@ -9,6 +9,7 @@ const GUITAR = buildTask({ weekdays: [MONDAY, THURSDAY] });
 const ONE_ENTRY = {
   tasks: [GUITAR],
   events: [buildEvent({ note: 'Chorus clean', repetitions: 25 })],
+  awards: [{ code: 'first_practice', earnedAt: '2027-01-11T08:30:00.000Z' }],
 };
 
 /** Statistics lists every task, including archived and deleted ones. */
@@ -25,10 +26,14 @@ async function openTaskAndClick(page: Page, ...buttonNames: string[]): Promise<v
 }
 
 export const TASK_DETAIL_STATES: ScreenState[] = [
-  { name: 'task-detail-no-history', data: { tasks: [GUITAR] }, setUp: openTask },
+  {
+    name: 'task-detail-no-history',
+    data: { tasks: [buildTask({ weekdays: [MONDAY, THURSDAY], fromDate: '2027-01-14' })] },
+    setUp: openTask,
+  },
   { name: 'task-detail-one-entry', data: ONE_ENTRY, setUp: openTask },
   { name: 'task-detail-sample', scenario: 'sample', setUp: openTask },
-  { name: 'task-detail-decade', scenario: 'decade', setUp: page => openTask(page, '') },
+  { name: 'task-detail-decade', scenario: 'decade', setUp: openTask },
   {
     name: 'task-detail-diary',
     scenario: 'sample',

@@ -109,7 +109,8 @@ export function findPeakIndex(points: ChartPoint[]): number {
 
 const AXIS_STEPS = [
   { belowMinutes: 10, stepMinutes: 2 },
-  { belowMinutes: 120, stepMinutes: 10 },
+  { belowMinutes: 60, stepMinutes: 10 },
+  { belowMinutes: 180, stepMinutes: 30 },
   { belowMinutes: 600, stepMinutes: 60 },
 ];
 const LARGEST_AXIS_STEP_MINUTES = 120;

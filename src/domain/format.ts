@@ -132,9 +132,14 @@ export function formatEntryCount(eventCount: number): string {
   return formatCount(eventCount, 'entry', 'entries');
 }
 
-/** Rounds down, so that a milestone shows only once reached: "1,240 h". Below an hour: "45 min". */
-export function formatWholeHours(totalSec: number): string {
-  return totalSec < SECONDS_PER_HOUR
+const WHOLE_HOURS_MIN_SEC = 10 * SECONDS_PER_HOUR;
+
+/**
+ * From 10 hours on, whole hours, rounded down so that a milestone shows only once reached:
+ * "1,240 h". Below that, as `formatDuration`.
+ */
+export function formatPractisedHours(totalSec: number): string {
+  return totalSec < WHOLE_HOURS_MIN_SEC
     ? formatDuration(totalSec)
     : `${formatInteger(splitDuration(totalSec).hours)} h`;
 }

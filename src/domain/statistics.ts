@@ -89,11 +89,11 @@ function toHistoryTask(id: string, task?: Task, totals?: TaskTotals): HistoryTas
   };
 }
 
-/** Null when `taskId` has neither a record nor an event. */
+/** Null when `taskId` has no event and its record is deleted or absent. */
 export function findHistoryTask(data: PracticeData, taskId: string): HistoryTask | null {
   const task = findById(data.tasks, taskId);
   const totals = getAllTimeTotalsByTask(data.eventsByMonth).get(taskId);
-  return task || totals ? toHistoryTask(taskId, task, totals) : null;
+  return totals || task?.deletedAt === null ? toHistoryTask(taskId, task, totals) : null;
 }
 
 /** Every task that is not archived or has an event, by name. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatInteger, formatWholeHours } from '../../domain/format';
+import { formatInteger, formatPractisedHours } from '../../domain/format';
 import { getMasteryProgress, MASTERY_HOURS } from '../../domain/milestones';
 import type { HistoryTask } from '../../domain/statistics';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -21,7 +21,7 @@ function MasteryRow({ task }: { task: HistoryTask }) {
   const navigation = useStackNavigation();
   const { taskColors } = useTheme();
   const progress = getMasteryProgress(task.masterySec);
-  const hours = formatWholeHours(task.masterySec);
+  const hours = formatPractisedHours(task.masterySec);
   const percent = formatMasteryPercent(progress);
   return (
     <PressableScale

@@ -22,9 +22,15 @@ interface StatisticsFiltersProps {
   onTaskFilterChange: (taskFilter: TaskFilter) => void;
 }
 
+function toTaskOption(task: HistoryTask, tasks: HistoryTask[]): PickerOption<string> {
+  const isNameReused =
+    task.isDeleted && tasks.some(other => !other.isDeleted && other.name === task.name);
+  return { value: task.id, label: isNameReused ? `${task.name} (deleted)` : task.name };
+}
+
 export function StatisticsFilters(props: StatisticsFiltersProps) {
   const columnStyle = useColumnStyle();
-  const taskOptions = props.tasks.map(task => ({ value: task.id, label: task.name }));
+  const taskOptions = props.tasks.map(task => toTaskOption(task, props.tasks));
   return (
     <View style={styles.row}>
       <PickerField

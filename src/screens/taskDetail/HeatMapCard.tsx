@@ -27,7 +27,7 @@ const CELL_RADIUS = 4;
 const GRID_WIDTH = (HEAT_MAP_WEEK_COUNT - 1) * CELL_PITCH + CELL_SIZE;
 const GRID_HEIGHT = (DAYS_PER_WEEK - 1) * CELL_PITCH + CELL_SIZE;
 /** Indexed by shade level. Level 0, a day without practice, has the colour of a track. */
-const LEVEL_OPACITIES = [1, 0.35, 0.55, 0.78, 1];
+const LEVEL_OPACITIES = [1, 0.3, 0.48, 0.68, 1];
 const MAX_LEVEL = LEVEL_OPACITIES.length - 1;
 /** A month name is as wide as this many columns. */
 const LABEL_COLUMN_COUNT = 2;

@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { SECONDS_PER_HOUR } from '../../domain/dates';
-import { formatDate, formatInteger, formatWholeHours } from '../../domain/format';
+import {
+  formatDate,
+  formatDuration,
+  formatInteger,
+  formatPractisedHours,
+} from '../../domain/format';
 import type { Milestone } from '../../domain/milestones';
 import { MASTERY_HOURS } from '../../domain/milestones';
 import { AppText } from '../../ui/AppText';
@@ -23,19 +27,13 @@ function describeOutlook(milestone: Milestone | null): string {
     return 'Every milestone is behind you.';
   }
   const { remainingSec, projectedDate } = milestone;
-  // Rounded up, because the hours practised are rounded down and the two must add up.
-  const displayedSec =
-    remainingSec > SECONDS_PER_HOUR
-      ? Math.ceil(remainingSec / SECONDS_PER_HOUR) * SECONDS_PER_HOUR
-      : remainingSec;
-  const remainingText = `${formatWholeHours(displayedSec)} to go`;
   return projectedDate
-    ? `${remainingText} · ${formatDate(projectedDate, 'short')} at your recent pace`
-    : remainingText;
+    ? `At your recent pace: ${formatDate(projectedDate, 'short')}`
+    : `${formatDuration(remainingSec)} to go`;
 }
 
 export function MilestoneCard({ milestone, masterySec, hasPriorHours, color }: MilestoneCardProps) {
-  const hours = formatWholeHours(masterySec);
+  const hours = formatPractisedHours(masterySec);
   const targetText = `${formatInteger(milestone?.targetHours ?? MASTERY_HOURS)} h`;
   return (
     <Card style={styles.card}>

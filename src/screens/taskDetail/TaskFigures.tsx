@@ -6,7 +6,7 @@ import {
   formatHoursMinutes,
   formatInteger,
   formatPercent,
-  formatWholeHours,
+  formatPractisedHours,
 } from '../../domain/format';
 import type { TaskHistory } from '../../domain/taskHistory';
 import { AppText } from '../../ui/AppText';
@@ -21,11 +21,11 @@ const WHOLE_HOURS_MIN_SEC = 100 * SECONDS_PER_HOUR;
 export function TaskFigures({ history }: { history: TaskHistory }) {
   const { colors } = useTheme();
   const { totalSec, meanSec, currentStreak, longestStreak, keptShare } = history;
-  const formatTotal = totalSec < WHOLE_HOURS_MIN_SEC ? formatHoursMinutes : formatWholeHours;
+  const formatTotal = totalSec < WHOLE_HOURS_MIN_SEC ? formatHoursMinutes : formatPractisedHours;
   const detailParts = [
-    longestStreak > 0 && `Longest streak ${formatInteger(longestStreak)}`,
     history.occasionCount > 0 && formatCount(history.occasionCount, 'occasion'),
     history.repetitionCount > 0 && formatCount(history.repetitionCount, 'rep'),
+    longestStreak > 0 && `longest streak ${formatInteger(longestStreak)}`,
   ].filter(Boolean);
 
   return (
