@@ -4,18 +4,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../ui/theme/tokens';
 
 interface FieldRowProps {
-  /** The narrowest usable width of a field at the default text size. */
-  minFieldWidth?: number;
+  /** For each child, its narrowest usable width at the default text size. */
+  minWidths: number[];
   children: ReactNode;
 }
 
-/** Fields of equal width side by side. They wrap when the text is too large for that. */
-export function FieldRow({ minFieldWidth = 130, children }: FieldRowProps) {
+/** Fields side by side, which share the spare width equally. They wrap when the text is large. */
+export function FieldRow({ minWidths, children }: FieldRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {Children.map(children, child => (
-        <View style={[styles.field, { flexBasis: minFieldWidth * fontScale }]}>{child}</View>
+      {Children.map(children, (child, index) => (
+        <View style={[styles.field, { flexBasis: (minWidths[index] ?? 0) * fontScale }]}>
+          {child}
+        </View>
       ))}
     </View>
   );

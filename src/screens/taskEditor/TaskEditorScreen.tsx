@@ -16,7 +16,7 @@ import { SPACING } from '../../ui/theme/tokens';
 import { AppearanceField } from './AppearanceField';
 import { FieldRow } from './FieldRow';
 import { MoreOptions } from './MoreOptions';
-import { PlannedMinutesField } from './PlannedMinutesField';
+import { PlannedMinutesSuggestion } from './PlannedMinutesSuggestion';
 import { ReminderField, ReminderNotice } from './ReminderField';
 import { ScheduleField } from './ScheduleField';
 import { ScrollTarget } from './ScrollTarget';
@@ -80,16 +80,24 @@ export function TaskEditorScreen({ navigation, route }: StackScreenProps<'TaskEd
         <WeekdaysField form={form} />
       </ScrollTarget>
       <ScrollTarget form={form} name="startTime" onScrollRequest={scrollToOffset}>
-        <FieldRow>
+        <FieldRow minWidths={[130, 130]}>
           <ScheduleField form={form} />
           <StartTimeField form={form} />
         </FieldRow>
       </ScrollTarget>
       <TimerFields form={form} />
-      <FieldRow>
-        <PlannedMinutesField form={form} />
+      <FieldRow minWidths={[92, 186]}>
+        <FormInput
+          form={form}
+          name="plannedMinutes"
+          label="Planned"
+          accessibleName="Planned minutes"
+          suffix="min"
+          isNumeric
+        />
         <ReminderField form={form} />
       </FieldRow>
+      <PlannedMinutesSuggestion form={form} />
       <ReminderNotice form={form} />
       <MoreOptions form={form} />
       {editedTask && (

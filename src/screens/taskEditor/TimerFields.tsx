@@ -42,7 +42,7 @@ function IntervalCard({ form }: { form: TaskForm }) {
 
   return (
     <Card style={styles.card}>
-      <FieldRow minFieldWidth={72}>
+      <FieldRow minWidths={[78, 78, 60]}>
         {INTERVAL_INPUTS.map(input => (
           <FormInput key={input.name} form={form} isNumeric isErrorHidden {...input} />
         ))}
@@ -73,5 +73,5 @@ export function TimerFields({ form }: { form: TaskForm }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  card: { gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: SPACING.sm },
 });
