@@ -167,5 +167,5 @@ test('opens the days off from "Take a break"', async () => {
   await renderSchedule({ tasks: [GUITAR] });
   await chooseMenuOption('Take a break');
 
-  expect(screen.getByRole('header', { name: 'Days off' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Days off' })).toBeOnTheScreen();
 });

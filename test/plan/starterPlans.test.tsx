@@ -74,7 +74,7 @@ describe('from the Schedule menu', () => {
     await pressButton(/^Meditation, /);
     await pressButton('Back');
 
-    expect(screen.getByRole('header', { name: 'Starter plans' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Starter plans' })).toBeOnTheScreen();
   });
 
   test('selects the added plan in the week view', async () => {

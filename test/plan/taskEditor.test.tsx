@@ -166,7 +166,7 @@ describe('closing', () => {
     await openTaskEditor('Guitar');
     await pressButton('Close');
 
-    expect(screen.getByRole('header', { name: 'Guitar' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Guitar' })).toBeOnTheScreen();
   });
 
   test('keeps what was typed on "Keep editing"', async () => {
@@ -208,7 +208,7 @@ describe('deleting', () => {
     await requestDeletion();
     await pressButton('Delete');
 
-    expect(screen.getByRole('header', { name: 'Schedule' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Schedule' })).toBeOnTheScreen();
     expect(listTileNames()).toEqual([]);
   });
 

@@ -62,7 +62,7 @@ describe('the week view', () => {
     await renderSchedule({ tasks: [buildTask({ startTime: '18:00' })] });
     await pressButton('Guitar, 18:00 · Mon, Wed, 30 min');
 
-    expect(screen.getByRole('header', { name: 'Guitar' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Guitar' })).toBeOnTheScreen();
   });
 });
 
