@@ -56,6 +56,14 @@ function createSessionState(name: string, options: SessionStateOptions): ScreenS
 const openTaskPicker = (page: Page) => clickButton(page, 'Start a timer');
 const minimizeTimer = (page: Page) => clickButton(page, 'Minimise');
 
+function denyNotifications(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { services, store } = window.rondoPreview;
+    services.notifier.permission = 'denied';
+    return store.getState().reconcileNotifications();
+  });
+}
+
 function createIdleState(name: string, task: Task): ScreenState {
   return {
     name,
@@ -84,6 +92,15 @@ export const TIMER_STATES: ScreenState[] = [
     task: TABATA,
     elapsedSec: 76,
     transition: pauseSession,
+  }),
+  createSessionState('timer-notifications-off', {
+    task: TABATA,
+    elapsedSec: 76,
+    setUp: denyNotifications,
+  }),
+  createSessionState('timer-last-note', {
+    ...RUNNING_GUITAR,
+    setUp: page => clickButton(page, /^Last note/),
   }),
   createSessionState('timer-plain', RUNNING_GUITAR),
   createSessionState('timer-paused-plain', { ...RUNNING_GUITAR, transition: pauseSession }),

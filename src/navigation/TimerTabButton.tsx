@@ -46,7 +46,6 @@ export function TimerTabButton() {
         {!session && <Icon name="timer" size={28} color={contentColor} />}
         {isPaused && <Icon name="pause" size={14} color={contentColor} isFilled />}
         <SessionClock
-          variant="clockBody"
           color={contentColor}
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -55,14 +55,15 @@ describe('the planned time', () => {
 
   test('does not stop the timer', async () => {
     const app = await renderRunningTimer(SHORT_TASK);
-    await app.advanceClock(75);
+    await app.spendInBackground(75);
     expect(screen.getByText('0:15 extra')).toBeOnTheScreen();
   });
 
   test('plays one alert', async () => {
     const app = await renderRunningTimer(SHORT_TASK);
     const startMs = Date.now();
-    await app.advanceClock(130);
+    await app.spendInBackground(55);
+    await app.advanceClock(15);
     expect(listPlayedSounds(app, startMs)).toEqual([['planned_time', 60]]);
   });
 
@@ -70,7 +71,8 @@ describe('the planned time', () => {
     const app = await renderRunningTimer(SHORT_TASK, {
       data: { settings: { plannedTimeAlert: false } },
     });
-    await app.advanceClock(70);
+    await app.spendInBackground(55);
+    await app.advanceClock(15);
     expect(app.services.alertPlayer.playedSounds).toEqual([]);
   });
 });

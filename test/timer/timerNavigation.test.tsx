@@ -80,7 +80,8 @@ describe('a minimised timer', () => {
 
   test('opens the Finish sheet when its last round ends', async () => {
     const app = await renderMinimizedTimer(TABATA);
-    await app.advanceClock(80);
+    await app.spendInBackground(78);
+    await app.advanceClock(2);
     expect(getDurationInputValues()).toEqual(['0', '1', '20']);
   });
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventDetails } from '../../domain/events';
-import { formatDate, formatDuration } from '../../domain/format';
+import { formatDiaryDate, formatDuration } from '../../domain/format';
 import { eventDetailsFormSchema } from '../../domain/forms/eventDetailsForm';
 import { exceedsMaxDuration, toFinishFormValues } from '../../domain/forms/finishForm';
 import type { TimerSession } from '../../domain/schemas';
@@ -25,8 +25,7 @@ export function FinishSheet({ session, isVisible }: { session: TimerSession; isV
   const today = useAppStore(state => state.today);
   const discardSession = useAppStore(state => state.discardSession);
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
-  const dateText =
-    session.date === today ? '' : `${formatDate(session.date, 'shortWeekdayDayMonth')}, `;
+  const dateText = session.date === today ? '' : `${formatDiaryDate(session.date, today)}, `;
 
   const showDiscardPrompt = () => setIsDiscardPromptVisible(true);
   const handleDiscard = () => {

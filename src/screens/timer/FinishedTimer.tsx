@@ -5,6 +5,7 @@ import { formatClock } from '../../domain/format';
 import { getIntervalLengthSec } from '../../domain/intervals';
 import type { TimerSession } from '../../domain/schemas';
 import { getFinishedDurationSec } from '../../domain/timerReading';
+import { SPACING } from '../../ui/theme/tokens';
 import { TimerDial } from '../../ui/TimerDial';
 import { DialCaption } from './TimerLabels';
 import { TimerLayout } from './TimerLayout';
@@ -25,10 +26,10 @@ export function FinishedTimer({ session }: { session: TimerSession }) {
         <TimerDial
           palette={palette}
           clockText={clockText}
-          label={`${clockText} practised`}
+          label={`${clockText}, finished`}
           progress={durationSec / plannedSec}
         >
-          <DialCaption palette={palette} text="practised" />
+          <DialCaption palette={palette} text="Finished" />
         </TimerDial>
       </View>
     </TimerLayout>
@@ -36,5 +37,5 @@ export function FinishedTimer({ session }: { session: TimerSession }) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexGrow: 1, alignSelf: 'stretch' },
+  top: { flexGrow: 1, alignSelf: 'stretch', paddingTop: SPACING.xl },
 });

@@ -6,8 +6,10 @@ import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import type { TimerPalette } from '../../ui/theme/timerPalette';
 import { CORNERS } from '../../ui/theme/tokens';
+import { useIsShortScreen } from './useIsShortScreen';
 
-const HEIGHT = 72;
+const REGULAR_HEIGHT = 72;
+const SHORT_SCREEN_HEIGHT = 60;
 
 interface TimerButtonProps {
   palette: TimerPalette;
@@ -19,6 +21,7 @@ interface TimerButtonProps {
 }
 
 export function TimerButton({ palette, label, icon, variant, onPress }: TimerButtonProps) {
+  const height = useIsShortScreen() ? SHORT_SCREEN_HEIGHT : REGULAR_HEIGHT;
   const isRound = variant === 'round';
   const { background, text, border } =
     variant === 'primary'
@@ -35,7 +38,7 @@ export function TimerButton({ palette, label, icon, variant, onPress }: TimerBut
       style={[
         styles.button,
         isRound ? styles.round : styles.wide,
-        { backgroundColor: background, borderColor: border },
+        { height, backgroundColor: background, borderColor: border },
       ]}
     >
       <Icon name={icon} color={text} isFilled />
@@ -44,7 +47,7 @@ export function TimerButton({ palette, label, icon, variant, onPress }: TimerBut
         variant={isRound ? 'microStrong' : 'heading'}
         color={text}
         numberOfLines={1}
-        maxFontSizeMultiplier={isRound ? 1.5 : 1.1}
+        maxFontSizeMultiplier={isRound ? 1.3 : 1.1}
       >
         {label}
       </AppText>
@@ -54,12 +57,11 @@ export function TimerButton({ palette, label, icon, variant, onPress }: TimerBut
 
 const styles = StyleSheet.create({
   button: {
-    height: HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: CORNERS.pill,
   },
-  round: { width: HEIGHT, gap: 2 },
+  round: { aspectRatio: 1, gap: 2 },
   wide: { flex: 1, flexDirection: 'row', gap: 6 },
 });

@@ -7,7 +7,8 @@ import { CORNERS, SPACING } from '../../ui/theme/tokens';
 
 /** The dial and its labels share one screen height, which limits their text size. */
 const MAX_FONT_SCALE = 1.4;
-const MAX_FONT_SCALE_IN_DIAL = 1.1;
+const MAX_HEADLINE_FONT_SCALE = 1.2;
+const MAX_DIAL_FONT_SCALE = 1.1;
 
 interface LabelProps {
   palette: TimerPalette;
@@ -16,11 +17,11 @@ interface LabelProps {
 
 export function StatusPill({ palette, text, isInDial }: LabelProps & { isInDial?: boolean }) {
   return (
-    <View style={[styles.pill, { backgroundColor: palette.text }]}>
+    <View style={[styles.pill, isInDial && styles.pillInDial, { backgroundColor: palette.text }]}>
       <AppText
         variant="subheading"
         color={palette.background}
-        maxFontSizeMultiplier={isInDial ? MAX_FONT_SCALE_IN_DIAL : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isInDial ? MAX_DIAL_FONT_SCALE : MAX_FONT_SCALE}
       >
         {text}
       </AppText>
@@ -33,7 +34,7 @@ export function DialCaption({ palette, text, isStrong }: LabelProps & { isStrong
     <AppText
       variant={isStrong ? 'subheading' : 'body'}
       color={palette.mutedText}
-      maxFontSizeMultiplier={MAX_FONT_SCALE_IN_DIAL}
+      maxFontSizeMultiplier={MAX_DIAL_FONT_SCALE}
     >
       {text}
     </AppText>
@@ -42,13 +43,19 @@ export function DialCaption({ palette, text, isStrong }: LabelProps & { isStrong
 
 /** The two lines under the dial. */
 export function DialHeadline({ palette, text, detail }: LabelProps & { detail: string }) {
-  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
     <View style={styles.headline}>
-      <AppText {...textProps} variant="title" color={palette.text}>
+      <AppText
+        variant="title"
+        align="center"
+        color={palette.text}
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+      >
         {text}
       </AppText>
-      <AppText {...textProps} color={palette.mutedText}>
+      <AppText align="center" color={palette.mutedText} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {detail}
       </AppText>
     </View>
@@ -82,6 +89,7 @@ export function CaptionedBar({ palette, startText, endText, children }: Captione
 
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: 20, paddingVertical: SPACING.sm, borderRadius: CORNERS.pill },
+  pillInDial: { paddingHorizontal: 14, paddingVertical: SPACING.xs },
   headline: { alignSelf: 'stretch', gap: 2 },
   bar: { gap: SPACING.sm },
   captions: {

@@ -10,6 +10,7 @@ import { StackHeader } from '../../ui/StackHeader';
 import type { TimerPalette } from '../../ui/theme/timerPalette';
 import { SPACING } from '../../ui/theme/tokens';
 import { NotificationBanner } from '../shared/NotificationBanner';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface TimerLayoutProps extends Pick<StackHeaderProps, 'title' | 'backKind' | 'actions'> {
   palette: TimerPalette;
@@ -31,7 +32,8 @@ export function TimerLayout({
 }: TimerLayoutProps) {
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  const gap = useIsShortScreen() ? SPACING.sm : SPACING.lg;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md) + SPACING.xs;
 
   return (
     <ScreenFrame backgroundColor={palette.background}>
@@ -43,17 +45,18 @@ export function TimerLayout({
         onBack={() => navigation.goBack()}
       />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={[styles.dialArea, { gap }]}>{children}</View>
+        {/* Under the dial, so that it never pushes the clock off a small screen. */}
         <NotificationBanner placement="timer" />
-        <View style={styles.dialArea}>{children}</View>
         {details}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <View style={[styles.footer, { gap, paddingBottom }]}>{footer}</View>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
-  footer: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+  dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 });

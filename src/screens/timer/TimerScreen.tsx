@@ -1,6 +1,6 @@
+import type { TimerSession } from '../../domain/schemas';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
-import type { TimerSession } from '../../domain/schemas';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { FinishedTimer } from './FinishedTimer';
@@ -26,7 +26,7 @@ export function TimerScreen({ route, navigation }: StackScreenProps<'Timer'>) {
       <ConfirmDialog
         isVisible={nextTask !== undefined && !isFinished && !isCleared}
         title={`Stop ${session.taskName} first?`}
-        message={`One timer runs at a time. You can save this practice, and then ${nextTask?.name} starts.`}
+        message={`You can save it before ${nextTask?.name} starts.`}
         confirmLabel="Stop and switch"
         cancelLabel="Keep this timer"
         onConfirm={stopTimer}
