@@ -90,11 +90,13 @@ export function createExportSlice({ services, get, set }: SliceContext): ExportS
 
     exportReadableHistory: () =>
       runExport(async (now, onProgress) => {
-        // After a render error the state is loaded, and can hold changes that are not stored yet.
-        const { history, ...damage } =
-          get().loadStatus === 'ready'
-            ? { history: get().data, damagedCollections: [], damagedMonths: [] }
-            : await salvageHistory(storage, now, scaleProgress(onProgress, 0, 0.7));
+        // The loaded state is not used, because an invalid record in it can be the render error's cause.
+        await get().waitForWrites();
+        const { history, ...damage } = await salvageHistory(
+          storage,
+          now,
+          scaleProgress(onProgress, 0, 0.7),
+        );
         const counts = countHistory(history);
         const hasFile = counts.taskCount + counts.eventCount > 0;
         if (hasFile) {

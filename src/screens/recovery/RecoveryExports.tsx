@@ -1,21 +1,27 @@
 import { useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { Button } from '../../ui/Button';
+import type { SalvageReport } from '../../store/transferExportSlice';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { ExportProgress } from '../shared/ExportProgress';
-import type { SalvageReport } from '../../store/transferExportSlice';
 import { describeSalvage } from './describeSalvage';
 
 type ExportKind = 'history' | 'storedData';
+
+const REINSTALL_ADVICE =
+  'Check that the file was saved. You can then reinstall Rondo and import it in Settings.';
+const NEWER_FORMAT_ADVICE =
+  'It may lack what only the newer version can read, so update Rondo rather than reinstall it.';
 
 /** The two ways to get data out when the app cannot open. */
 export function RecoveryExports() {
   const exportReadableHistory = useAppStore(state => state.exportReadableHistory);
   const exportStoredValues = useAppStore(state => state.exportStoredValues);
+  const isNewerFormat = useAppStore(state => state.loadStatus === 'newerFormat');
   const [runningKind, setRunningKind] = useState<ExportKind | null>(null);
   const [report, setReport] = useState<SalvageReport | null>(null);
   const result = report && describeSalvage(report);
@@ -61,7 +67,7 @@ export function RecoveryExports() {
         <AppText role="alert">{result?.text}</AppText>
         {report?.hasFile && (
           <AppText variant="caption" color="onSurfaceVariant">
-            Check that the file was saved. You can then reinstall Rondo and import it in Settings.
+            {isNewerFormat ? NEWER_FORMAT_ADVICE : REINSTALL_ADVICE}
           </AppText>
         )}
         <Button label="Done" onPress={() => setReport(null)} />

@@ -22,7 +22,7 @@ function describeDamage({ damagedCollections, damagedMonths }: SalvageReport): s
   }
   return phrases.length > 0
     ? `Some or all of ${joinPhrases(phrases)} could not be read.`
-    : 'Nothing was left out.';
+    : 'No damaged records were found.';
 }
 
 /** What the recovery export holds, and what it lacks. */
