@@ -8,11 +8,12 @@ import type { StoreState } from '../../src/store/storeTypes';
 import { buildSampleLoopZip, NOW } from '../../test/transfer/sampleFiles';
 import { clickButton } from '../preview';
 import type { ScreenState } from '../screenState';
+import { waitForAnimations } from '../screenState';
 
 type Step = (page: Page) => Promise<unknown>;
 type NotifierState = Partial<Pick<FakeNotifier, 'permission' | 'canScheduleExact' | 'shouldFail'>>;
 
-/** The sample history from another phone: the same plan, with 96 entries that this one lacks. */
+/** The sample history from another phone: the same plan, and some entries that this one lacks. */
 function buildBackup() {
   const data = createSampleData(NOW);
   const events = listAllEvents(data.eventsByMonth).map((event, index) =>
@@ -27,7 +28,11 @@ const INVALID_BACKUP = { ...BACKUP, events: [{ ...BACKUP.events[0], durationSec:
 const openSettings: Step = page => clickButton(page, 'Settings');
 
 function press(name: string | RegExp): Step {
-  return page => clickButton(page, name);
+  return async page => {
+    // Playwright scrolls the page to reach a button in a sheet that is still sliding in.
+    await waitForAnimations(page);
+    await clickButton(page, name);
+  };
 }
 
 function scrollTo(text: string): Step {
@@ -52,7 +57,9 @@ function setNotifier(state: NotifierState): Step {
   return page =>
     page.evaluate(changes => {
       Object.assign(window.rondoPreview.services.notifier, changes);
-      return window.rondoPreview.store.getState().reconcileNotifications();
+      const { updateSettings, reconcileNotifications } = window.rondoPreview.store.getState();
+      updateSettings({ notificationsAsked: changes.permission !== 'notAsked' });
+      return reconcileNotifications();
     }, state);
 }
 

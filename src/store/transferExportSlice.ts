@@ -26,7 +26,7 @@ export interface ExportSlice {
   exportProgress: number | null;
   /** Shares the history. Only a JSON export counts as the last export: a CSV cannot be imported. */
   exportHistory: (format: FileFormat) => Promise<void>;
-  /** Shares the readable history, if there is any, and never writes to storage. */
+  /** Shares the readable history and never writes to storage. Null if cancelled or failed. */
   exportReadableHistory: () => Promise<SalvageReport | null>;
   /** Shares every stored key as it is, and never writes to storage. */
   exportStoredValues: () => Promise<void>;
@@ -98,11 +98,12 @@ export function createExportSlice({ services, get, set }: SliceContext): ExportS
           scaleProgress(onProgress, 0, 0.7),
         );
         const counts = countHistory(history);
-        const hasFile = counts.taskCount + counts.eventCount > 0;
-        if (hasFile) {
-          await shareJson('rondo-recovered', history, now, scaleProgress(onProgress, 0.7, 1));
+        if (counts.taskCount + counts.eventCount === 0) {
+          return { ...damage, counts, hasFile: false };
         }
-        return { ...damage, counts, hasFile };
+        const onWriteProgress = scaleProgress(onProgress, 0.7, 1);
+        const outcome = await shareJson('rondo-recovered', history, now, onWriteProgress);
+        return outcome === 'shared' ? { ...damage, counts, hasFile: true } : null;
       }),
 
     async exportStoredValues() {

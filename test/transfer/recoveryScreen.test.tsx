@@ -111,6 +111,13 @@ it('shares no file when nothing can be read', async () => {
   expect(app.services.fileTransfer.sharedFiles).toEqual([]);
 });
 
+it('does not report an export when the share sheet is cancelled', async () => {
+  const app = await launchWithFault(destroyDecember);
+  app.services.fileTransfer.shouldCancelShare = true;
+  await pressButton(/^Export history/);
+  expect(screen.queryByText('History exported')).toBeNull();
+});
+
 it('shares the stored data exactly as it is', async () => {
   const app = await launchWithFault(destroyDecember);
   await pressButton(/^Share stored data/);

@@ -15,8 +15,8 @@ const CONTENT_BY_CAUSE = {
     icon: 'alert',
     color: 'amber',
     title: 'Rondo can’t read your history',
-    text: 'Nothing has been changed or deleted. This is often temporary, so try again first.',
-    retryFailureText: 'It still can’t be read. Export your history before you reinstall Rondo.',
+    text: 'Nothing has been changed or deleted. This may be temporary, so try again first.',
+    retryFailureText: 'It still can’t be read. Export your history below.',
   },
   newerFormat: {
     icon: 'arrow-up',

@@ -34,7 +34,7 @@ export function describeSalvage(report: SalvageReport): { title: string; text: s
     };
   }
   return {
-    title: 'Your history is in the file',
+    title: 'History exported',
     text: `It has ${describeCounts(report.counts)}. ${describeDamage(report)}`,
   };
 }

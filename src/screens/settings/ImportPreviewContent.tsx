@@ -77,7 +77,7 @@ export function ImportPreviewContent({ preview, onOpenTimer }: ImportPreviewCont
             isNumeric
           />
           <AppText variant="caption" color="onSurfaceVariant">
-            Loop keeps no durations, so each tick counts as this long.
+            Loop does not record how long a habit took.
           </AppText>
         </View>
       )}

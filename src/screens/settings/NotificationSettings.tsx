@@ -4,10 +4,10 @@ import { ListRow } from '../../ui/ListRow';
 import { SettingsGroup } from './SettingsGroup';
 
 const STATUS_BY_PROBLEM: Record<NotificationProblem, string> = {
-  notAsked: 'Not asked yet',
-  denied: 'Off',
-  exactAlarmsOff: 'May be late',
-  failing: 'Not working',
+  notAsked: 'Not asked yet. Tap to allow.',
+  denied: 'Off. Allow in system settings.',
+  exactAlarmsOff: 'Allowed, but they may be late',
+  failing: 'Not working. Check system settings.',
 };
 
 export function NotificationSettings() {
@@ -26,8 +26,7 @@ export function NotificationSettings() {
         isGrouped
         badge={{ color: 'amber', icon: isGranted ? 'bell' : 'bell-off' }}
         title="Notifications"
-        subtitle={isNotAsked ? 'Tap to allow them' : 'Change in system settings'}
-        value={problem ? STATUS_BY_PROBLEM[problem] : statusWithoutProblem}
+        subtitle={problem ? STATUS_BY_PROBLEM[problem] : statusWithoutProblem}
         onPress={() => void (isNotAsked ? requestPermission() : openSettings())}
       />
     </SettingsGroup>

@@ -9,16 +9,15 @@ import { SPACING } from '../../ui/theme/tokens';
 export function ExportProgress() {
   const progress = useAppStore(state => state.exportProgress ?? 1);
   return (
-    <View style={styles.row}>
+    <View style={styles.column}>
       <AppText variant="caption" color="onSurfaceVariant">
         Preparing the file…
       </AppText>
-      <ProgressBar label="Export progress" progress={progress} height={6} style={styles.bar} />
+      <ProgressBar label="Export progress" progress={progress} height={6} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  bar: { flexGrow: 1, minWidth: 48 },
+  column: { gap: SPACING.xs },
 });
