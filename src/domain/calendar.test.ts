@@ -140,6 +140,12 @@ test('describeCalendarMonth states the total and the number of days', () => {
   expect(describeCalendarMonth(calendarMonth)).toBe('1 h 30 min on 2 days');
 });
 
+test('describeCalendarMonth rounds a total above 100 hours to the hour', () => {
+  const calendarMonth = buildMonth({ events: buildDailyEvents([1440, 1440, 1440, 1440, 340]) });
+
+  expect(describeCalendarMonth(calendarMonth)).toBe('102 h on 5 days');
+});
+
 test.each([
   [9, 'Saturday 9 January, nothing practised, day off'],
   [10, 'Sunday 10 January, nothing practised'],

@@ -6,13 +6,14 @@ import {
   getMonthKey,
   getWeekday,
   listWeekdays,
+  SECONDS_PER_HOUR,
   toDateInMonth,
 } from './dates';
 import type { DayMask } from './dayMasks';
 import { hasDay } from './dayMasks';
 import type { EventsByMonth } from './events';
 import { getMonthEvents, listEventMonths } from './events';
-import { formatCount, formatDate, formatDuration, formatEntryCount } from './format';
+import { formatCount, formatDate, formatDuration, formatEntryCount, formatInteger } from './format';
 import { DATE_LIMITS } from './limits';
 import { getScheduledDays, indexSkippedDays } from './plannedDays';
 import { sumEventsByDate } from './summaries';
@@ -132,11 +133,14 @@ export function listCalendarYears(
   return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => lastYear - index);
 }
 
-/** "9 h 30 min on 11 days". */
+/** "9 h 30 min on 11 days". From 100 hours, to the nearest hour, so that it fits one line. */
 export function describeCalendarMonth({ totalSec, practisedDayCount }: CalendarMonth): string {
-  return practisedDayCount === 0
-    ? 'No entries this month'
-    : `${formatDuration(totalSec)} on ${formatCount(practisedDayCount, 'day')}`;
+  if (practisedDayCount === 0) {
+    return 'No entries this month';
+  }
+  const totalHours = totalSec / SECONDS_PER_HOUR;
+  const total = totalHours >= 100 ? `${formatInteger(totalHours)} h` : formatDuration(totalSec);
+  return `${total} on ${formatCount(practisedDayCount, 'day')}`;
 }
 
 const DAY_OFF_DESCRIPTIONS = { break: 'day off', skip: 'task skipped' };

@@ -4,7 +4,8 @@ import { ALL_WEEKDAYS } from '../../src/domain/dates';
 import type { Task } from '../../src/domain/schemas';
 import { buildEvent, buildTask } from '../builders';
 import { openTab, pickDateTime, pressButton, pressControl, typeText } from '../interactions';
-import { listEvents, renderCalendar, selectDay } from './diaryHelpers';
+import { listSavedEvents } from '../timer/timerInteractions';
+import { renderCalendar, selectDay } from './diaryInteractions';
 
 const GUITAR = buildTask({ startTime: '18:00' });
 const SPANISH = buildTask({ name: 'Spanish', plannedMinutes: 15, startTime: '07:30' });
@@ -39,7 +40,7 @@ test('an entry with a picked date and time survives a restart', async () => {
 
   await app.restart();
 
-  expect(listEvents(app)).toMatchObject([
+  expect(listSavedEvents(app)).toMatchObject([
     { taskId: 'guitar', date: '2026-07-01', startedAt: '2026-07-01T19:15:00.000Z' },
   ]);
 });
@@ -52,7 +53,7 @@ test('choosing a task keeps the duration and start time that the user entered', 
   await selectTask('Spanish');
   await pressButton('Save');
 
-  expect(listEvents(app)).toMatchObject([
+  expect(listSavedEvents(app)).toMatchObject([
     { durationSec: 2520, startedAt: '2027-01-11T05:00:00.000Z' },
   ]);
 });
@@ -65,7 +66,7 @@ test('two quick taps on Save add one event', async () => {
   fireEvent.press(saveButton);
   await app.advanceClock(0);
 
-  expect(listEvents(app)).toHaveLength(1);
+  expect(listSavedEvents(app)).toHaveLength(1);
 });
 
 test('a missing task is a field error and adds nothing', async () => {
@@ -74,7 +75,7 @@ test('a missing task is a field error and adds nothing', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a task');
-  expect(listEvents(app)).toEqual([]);
+  expect(listSavedEvents(app)).toEqual([]);
 });
 
 test('a start time in the future is a field error and adds nothing', async () => {
@@ -84,7 +85,7 @@ test('a start time in the future is a field error and adds nothing', async () =>
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a time that has passed');
-  expect(listEvents(app)).toEqual([]);
+  expect(listSavedEvents(app)).toEqual([]);
 });
 
 test('moving the date into the past clears the start time error', async () => {

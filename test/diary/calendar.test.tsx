@@ -3,9 +3,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildEvent, buildTask } from '../builders';
-import { pressButton, pressControl } from '../interactions';
+import { openTab, pressButton, pressControl, typeText } from '../interactions';
 import type { TestApp } from '../renderApp';
-import { getSelectedDay, renderCalendar, selectDay } from './diaryHelpers';
+import { renderFinishSheet } from '../timer/timerInteractions';
+import { getSelectedDay, renderCalendar, selectDay } from './diaryInteractions';
 
 const BREAK = { id: 'break', taskId: null, fromDate: '2027-01-04', toDate: '2027-01-08' };
 
@@ -19,6 +20,19 @@ async function swipeMonth(app: TestApp, translationX: number): Promise<void> {
   );
   await app.advanceClock(0.1);
 }
+
+test('acceptance check 7: Calendar shows a finished session with its note', async () => {
+  await renderFinishSheet(buildTask(), 600);
+  await typeText('Repetitions', '25');
+  await typeText('Note', 'Chorus clean');
+  await pressButton('Save');
+
+  await openTab('Calendar');
+
+  expect(
+    screen.getByRole('button', { name: 'Guitar, 10:00, 25 repetitions, 10 min, Chorus clean' }),
+  ).toHaveTextContent(/Chorus clean/);
+});
 
 describe('a day', () => {
   test('without events says "Nothing practised"', async () => {
@@ -117,9 +131,9 @@ describe('time', () => {
   test('the week starts on the day chosen in the settings', async () => {
     await renderCalendar({ data: { settings: { weekStart: 0 } } });
 
-    const columnTitles = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
-
-    expect(columnTitles[columnTitles.length - 2]).toHaveTextContent('Sun');
+    expect(screen.getByTestId('weekday-titles', { includeHiddenElements: true })).toHaveTextContent(
+      'SunMonTueWedThuFriSat',
+    );
   });
 
   test('today follows midnight into the next month', async () => {

@@ -5,7 +5,8 @@ import type { Task } from '../../src/domain/schemas';
 import { buildEvent, buildTask } from '../builders';
 import { openTab, pressButton, pressControl, typeText } from '../interactions';
 import { renderApp } from '../renderApp';
-import { listEvents, renderCalendar } from './diaryHelpers';
+import { listSavedEvents } from '../timer/timerInteractions';
+import { renderCalendar } from './diaryInteractions';
 
 const EVENT = buildEvent({ repetitions: 10, note: 'Slow bridge' });
 const RANGE_ERROR = 'Enter a duration from 1 second to 24 hours';
@@ -39,7 +40,7 @@ describe('Save', () => {
 
     await app.restart();
 
-    expect(listEvents(app)).toEqual([{ ...EVENT, note: 'Chorus clean' }]);
+    expect(listSavedEvents(app)).toEqual([{ ...EVENT, note: 'Chorus clean' }]);
   });
 
   test.each([
@@ -51,7 +52,7 @@ describe('Save', () => {
     await typeText('Repetitions', '');
     await pressButton('Save');
 
-    expect(listEvents(app)).toEqual([{ ...EVENT, repetitions: null }]);
+    expect(listSavedEvents(app)).toEqual([{ ...EVENT, repetitions: null }]);
   });
 });
 
@@ -68,7 +69,7 @@ describe('invalid input', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-    expect(listEvents(app)).toEqual([EVENT]);
+    expect(listSavedEvents(app)).toEqual([EVENT]);
   });
 
   test.each(['Hours', 'Minutes', 'Seconds'])('a duration error clears from %s', async label => {
@@ -98,7 +99,7 @@ describe('Delete', () => {
 
     await pressButton('Undo');
 
-    expect(listEvents(app)).toEqual([EVENT]);
+    expect(listSavedEvents(app)).toEqual([EVENT]);
   });
 
   test('survives a restart', async () => {
@@ -107,7 +108,7 @@ describe('Delete', () => {
 
     await app.restart();
 
-    expect(listEvents(app)).toEqual([]);
+    expect(listSavedEvents(app)).toEqual([]);
   });
 });
 
@@ -155,7 +156,7 @@ describe('leaving', () => {
 test('tick, add a note, untick and Undo restores the same event with its note', async () => {
   const app = await renderApp({ data: { tasks: [buildTask()] } });
   await pressControl('checkbox', 'Guitar done');
-  const [tickedEvent] = listEvents(app);
+  const [tickedEvent] = listSavedEvents(app);
   await openTab('Calendar');
   await pressButton(/^Guitar, 10:00/);
   await typeText('Note', 'Chorus clean');
@@ -165,5 +166,5 @@ test('tick, add a note, untick and Undo restores the same event with its note', 
   await pressControl('checkbox', 'Guitar done');
   await pressButton('Undo');
 
-  expect(listEvents(app)).toEqual([{ ...tickedEvent, note: 'Chorus clean' }]);
+  expect(listSavedEvents(app)).toEqual([{ ...tickedEvent, note: 'Chorus clean' }]);
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { INDEX_BATCH_EVENT_COUNT } from '../../src/domain/noteSearch';
 import { buildEvent } from '../builders';
 import { openTab, pressButton, typeText } from '../interactions';
-import { renderCalendar } from './diaryHelpers';
+import { renderCalendar } from './diaryInteractions';
 
 const EVENTS = [
   buildEvent({ date: '2021-05-03', note: 'First ETUDE' }),

@@ -6,7 +6,7 @@ import { describeCalendarDay } from '../../domain/calendar';
 import type { LocalDate } from '../../domain/dates';
 import { getDayOfMonth } from '../../domain/dates';
 import { AppText } from '../../ui/AppText';
-import { CORNERS } from '../../ui/theme/tokens';
+import { CORNERS, MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useHaptics } from '../../ui/useHaptics';
 
@@ -60,7 +60,13 @@ export const DayCell = memo(function DayCell({ day, today, isSelected, onSelect 
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 48 },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 1,
+  },
   pressed: { opacity: 0.6 },
   ring: {
     width: '100%',

@@ -73,15 +73,14 @@ function describeDayOff(
   if (breakPeriod) {
     const { fromDate, toDate } = breakPeriod;
     return {
-      title:
-        fromDate === toDate ? 'Day off' : `On a break, ${formatDateRange(fromDate, toDate, today)}`,
-      subtitle: 'A day off never breaks a streak.',
+      title: fromDate === toDate ? 'Day off' : 'On a break',
+      subtitle: `${formatDateRange(fromDate, toDate, today)} · Keeps your streak`,
     };
   }
   if (skippedTasks.length > 0) {
     return {
       title: `Skipped: ${skippedTasks.map(task => task.name).join(', ')}`,
-      subtitle: 'A skipped task never breaks a streak.',
+      subtitle: 'Keeps your streak',
     };
   }
   return null;
@@ -91,7 +90,7 @@ function describeEmptyDay({ plannedTasks }: DayPlan, isFuture: boolean): string 
   if (plannedTasks.length > 0) {
     return `Planned: ${plannedTasks.map(({ task }) => task.name).join(', ')}`;
   }
-  return isFuture ? 'Nothing is planned for this day.' : 'Forgot to log something? Add an entry.';
+  return isFuture ? 'Nothing is planned for this day.' : 'Forgot to log it? Add an entry.';
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ export function MonthCard({
 
   return (
     <Card padding="none" style={styles.card}>
-      <View aria-hidden style={[styles.row, styles.weekdays]}>
+      <View aria-hidden testID="weekday-titles" style={[styles.row, styles.weekdays]}>
         {listWeekdays(weekStart).map(weekday => (
           <AppText
             key={weekday}

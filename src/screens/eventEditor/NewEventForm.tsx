@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { LocalDate, TimeOfDay } from '../../domain/dates';
 import { formatDiaryDate } from '../../domain/format';
@@ -44,13 +45,22 @@ export function NewEventForm({ tasks, initialDate, initialTaskId }: NewEventForm
 
   const initialTask = tasks.length === 1 ? tasks[0] : findById(tasks, initialTaskId);
   const form = useZodForm(schema, getNewEventDefaults(initialTask, initialDate, openedAt));
-  const { errors, isDirty } = form.formState;
+  const { errors, isDirty, submitCount } = form.formState;
   const { discardDialog, leaveWithoutPrompt } = useDiscardGuard(isDirty);
   const [taskId, date, startTime] = useWatch({
     control: form.control,
     name: ['taskId', 'date', 'startTime'],
   });
   const task = findById(tasks, taskId);
+
+  // The form can focus only text inputs, so a failed Save scrolls to the picker fields itself.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasPickerError = Boolean(errors.taskId ?? errors.date ?? errors.startTime);
+  useEffect(() => {
+    if (hasPickerError) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [hasPickerError, submitCount]);
 
   /** The start time and the duration follow the task and the date until the user changes them. */
   const selectTaskAndDate = (nextTask: Task | undefined, nextDate: LocalDate) => {
@@ -80,6 +90,7 @@ export function NewEventForm({ tasks, initialDate, initialTaskId }: NewEventForm
       title="Add entry"
       backKind="close"
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       footer={<Button label="Save" onPress={handleSave} />}
     >
       <TaskSelectField

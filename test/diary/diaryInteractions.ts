@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { listAllEvents } from '../../src/domain/events';
 import type { TestPhoneOptions } from '../createTestPhone';
 import { openTab, pressControl } from '../interactions';
 import type { TestApp } from '../renderApp';
@@ -19,8 +18,4 @@ export function selectDay(dayName: string): Promise<void> {
 
 export function getSelectedDay() {
   return screen.getByRole('radio', { checked: true });
-}
-
-export function listEvents(app: TestApp) {
-  return listAllEvents(app.getState().data.eventsByMonth);
 }
