@@ -8,10 +8,12 @@ import { App } from '../src/App';
 import { createAppStore } from '../src/store/createAppStore';
 import { createPreviewServices } from './createPreviewServices';
 import { emulateFontScale } from './emulateFontScale';
+import { ignoreClicksAfterDrag } from './ignoreClicksAfterDrag';
 import { PhonePanel } from './panel/PhonePanel';
 
 const parameters = new URLSearchParams(location.search);
 emulateFontScale(Number(parameters.get('fontScale') ?? 1));
+ignoreClicksAfterDrag();
 
 const services = await createPreviewServices(parameters.get('scenario'));
 const store = createAppStore(services);

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MonthKey } from '../../domain/dates';
 import { toDateInMonth } from '../../domain/dates';
 import { formatDate } from '../../domain/format';
+import { clamp } from '../../domain/limits';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -35,9 +36,11 @@ export function CalendarHeader({
   const [width, setWidth] = useState(windowWidth);
   const firstDate = toDateInMonth(month, 1);
   const fullTitle = formatDate(firstDate, 'monthYear');
-  const fullTitleWidth =
-    fullTitle.length * TITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  const isAbbreviated = fullTitleWidth > width - RESERVED_WIDTH;
+  const getFittingScale = (text: string) =>
+    (width - RESERVED_WIDTH) / (text.length * TITLE_CHARACTER_WIDTH);
+  const isFullTitleFitting = getFittingScale(fullTitle) >= Math.min(fontScale, MAX_FONT_SCALE);
+  const title = isFullTitleFitting ? fullTitle : formatDate(firstDate, 'shortMonthYear');
+  const maxTitleScale = clamp(getFittingScale(title), { min: 1, max: MAX_FONT_SCALE });
 
   return (
     <View style={styles.header} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
@@ -53,10 +56,10 @@ export function CalendarHeader({
           <AppText
             variant="title"
             isHeader
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxTitleScale}
             style={styles.title}
           >
-            {isAbbreviated ? formatDate(firstDate, 'shortMonthYear') : fullTitle}
+            {title}
           </AppText>
           <Icon name="chevron-down" size={16} color="onSurfaceVariant" strokeWidth={2.4} />
         </View>

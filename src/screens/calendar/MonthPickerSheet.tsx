@@ -101,7 +101,12 @@ function MonthTile({ month, totalSec, isSelected, onPress }: MonthTileProps) {
       ]}
     >
       <AppText variant="bodyStrong">{formatDate(firstDate, 'shortMonth')}</AppText>
-      <AppText variant="micro" color={hasEvents ? 'primary' : 'onSurfaceVariant'} align="center">
+      <AppText
+        variant="micro"
+        color={hasEvents ? 'primary' : 'onSurfaceVariant'}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {hasEvents ? total : '—'}
       </AppText>
     </PressableScale>

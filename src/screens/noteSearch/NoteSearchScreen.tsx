@@ -38,7 +38,7 @@ export function NoteSearchScreen({ navigation }: StackScreenProps<'NoteSearch'>)
           label="Search"
           isLabelHidden
           icon="search"
-          placeholder="A word from a note"
+          placeholder="Find a word"
           value={query}
           onChangeText={changeQuery}
           onSubmitEditing={Keyboard.dismiss}

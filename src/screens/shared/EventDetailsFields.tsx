@@ -1,5 +1,5 @@
 import { useFormState, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { EventDetailsFormValues } from '../../domain/forms/eventDetailsForm';
 import { DURATION_RANGE_MESSAGE } from '../../domain/forms/eventDetailsForm';
@@ -14,6 +14,10 @@ const DURATION_INPUTS = [
   { unit: 'minutes', label: 'Minutes', suffix: 'min', nextField: 'durationSec.seconds' },
   { unit: 'seconds', label: 'Seconds', suffix: 's', nextField: 'repetitions' },
 ] as const;
+
+/** A duration input needs its padding, plus two digits and a unit that grow with the text size. */
+const INPUT_PADDING_WIDTH = 40;
+const INPUT_TEXT_WIDTH = 43;
 
 interface EventDetailsFieldsProps<Values extends EventDetailsFormValues, Output> {
   /** The result of `useZodForm` for `eventDetailsFormSchema` or a schema that extends it. */
@@ -49,6 +53,7 @@ export function EventDetailsFields<Values extends EventDetailsFormValues, Output
 }
 
 function DurationInputs({ form }: { form: DetailsForm }) {
+  const flexBasis = INPUT_PADDING_WIDTH + INPUT_TEXT_WIDTH * useWindowDimensions().fontScale;
   const errors = useFormState({ control: form.control }).errors.durationSec;
   const invalidInput = DURATION_INPUTS.find(({ unit }) => errors?.[unit]);
   const message = invalidInput && errors?.[invalidInput.unit]?.message;
@@ -79,7 +84,7 @@ function DurationInputs({ form }: { form: DetailsForm }) {
             isLabelHidden
             isErrorHidden
             onChangeText={revalidateDuration}
-            style={styles.durationInput}
+            style={[styles.durationInput, { flexBasis }]}
           />
         ))}
       </View>
@@ -89,6 +94,6 @@ function DurationInputs({ form }: { form: DetailsForm }) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
-  durationRow: { flexDirection: 'row', gap: SPACING.sm },
-  durationInput: { flex: 1 },
+  durationRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  durationInput: { flexGrow: 1, flexShrink: 1 },
 });
