@@ -56,6 +56,17 @@ export const SCHEDULE_STATES: ScreenState[] = [
     setUp: openSchedule,
   },
   {
+    name: 'schedule-all-paused',
+    data: {
+      ...GUITAR_DATA,
+      schedules: [
+        buildSchedule({ active: false }),
+        buildSchedule({ id: 'holiday', name: 'Holiday', active: false }),
+      ],
+    },
+    setUp: openSchedule,
+  },
+  {
     name: 'schedule-archived',
     data: {
       tasks: [

@@ -68,6 +68,16 @@ export const TASK_EDITOR_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'task-editor-scrolled-to-error',
+    async setUp(page) {
+      await openNewIntervalTask(page);
+      await page.getByRole('switch', { name: 'Reminder' }).click();
+      await clickButton(page, 'More options');
+      await scrollToLastField(page);
+      await clickButton(page, 'Save');
+    },
+  },
+  {
     name: 'task-editor-appearance',
     async setUp(page) {
       await openNewIntervalTask(page);

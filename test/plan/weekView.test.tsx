@@ -48,7 +48,7 @@ describe('the week view', () => {
     await renderSchedule({ tasks });
     await pressControl('radio', /^Wednesday, 12 tasks/);
 
-    expect(screen.getAllByRole('button', { name: /^Drill \d+, Wed, 30 min$/ })).toHaveLength(12);
+    expect(screen.getAllByRole('button', { name: /^Drill \d+, Wed/ })).toHaveLength(12);
   });
 
   test('selects a day when one of its tiles is pressed', async () => {
@@ -60,7 +60,7 @@ describe('the week view', () => {
 
   test('opens the task detail from a row of the selected day', async () => {
     await renderSchedule({ tasks: [buildTask({ startTime: '18:00' })] });
-    await pressButton('Guitar, 18:00 · Mon, Wed, 30 min');
+    await pressButton(/^Guitar, 18:00 · Mon, Wed/);
 
     expect(screen.getByRole('heading', { name: 'Guitar' })).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('removing a task from a day', () => {
 
   test('removes the selected day on a long press of a row', async () => {
     await renderSchedule({ tasks: [buildTask()] });
-    await longPressButton('Guitar, Mon, Wed, 30 min');
+    await longPressButton(/^Guitar, Mon, Wed/);
 
     expect(listTileNames()).toEqual(['Guitar on Wednesday']);
   });

@@ -28,7 +28,7 @@ export function EmptyWeek({ schedule, onAddTask }: EmptyWeekProps) {
     <>
       <Placeholder
         icon="columns"
-        title={schedule ? `No tasks in ${schedule.name}` : 'Your week is wide open'}
+        title={schedule ? `No tasks in “${schedule.name}”` : 'Your week is wide open'}
         text="Pick something to practise and the days to do it. It repeats every week."
         action={{ label: 'Plan a task', icon: 'plus', onPress: onAddTask }}
       />

@@ -125,7 +125,7 @@ export function ScheduleMenu({
           <ConfirmDialog
             isVisible={overlay === 'delete'}
             onDismiss={closeOverlay}
-            title={`Delete ${schedule.name}?`}
+            title={`Delete “${schedule.name}”?`}
             message={formatDeletionMessage(countScheduleTasks(tasks, schedule.id))}
             confirmLabel="Delete"
             isDestructive

@@ -63,7 +63,7 @@ export function WeekView({ tasks }: { tasks: Task[] }) {
       <ConfirmDialog
         isVisible={archiveRequest !== undefined}
         onDismiss={() => setArchiveRequest(undefined)}
-        title={archiveRequest ? `Archive ${archiveRequest.task.name}?` : ''}
+        title={archiveRequest ? `Archive “${archiveRequest.task.name}”?` : ''}
         message={
           archiveRequest &&
           `${formatWeekday(archiveRequest.weekday, 'long')} is its only day. An archived task keeps its history, and you can restore it at any time.`

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SECONDS_PER_MINUTE } from '../../domain/dates';
 import { formatDuration, formatWeekday, formatWeekdays } from '../../domain/format';
@@ -10,6 +10,9 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SPACING } from '../../ui/theme/tokens';
 
+/** Above it, a duration beside the name would leave the name too little width. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 interface WeekdayTaskListProps {
   plan: WeekdayPlan;
   onOpenTask: (task: Task) => void;
@@ -19,12 +22,17 @@ interface WeekdayTaskListProps {
 export function WeekdayTaskList({ plan, onOpenTask, onRemoveTask }: WeekdayTaskListProps) {
   const weekStart = useAppStore(state => state.data.settings.weekStart);
   const { formatTime } = useTimeFormat();
+  const isDurationInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   const weekdayName = formatWeekday(plan.weekday, 'long');
   const isRestDay = plan.tasks.length === 0;
 
-  const formatSubtitle = ({ startTime, weekdays }: Task) => {
+  const formatDetails = ({ startTime, weekdays, plannedMinutes }: Task) => {
     const days = formatWeekdays(weekdays, weekStart);
-    return startTime === null ? days : `${formatTime(startTime)} · ${days}`;
+    const timing = startTime === null ? days : `${formatTime(startTime)} · ${days}`;
+    const duration = formatDuration(plannedMinutes * SECONDS_PER_MINUTE);
+    return isDurationInline
+      ? { subtitle: timing, value: duration }
+      : { subtitle: `${timing} · ${duration}` };
   };
 
   return (
@@ -38,7 +46,7 @@ export function WeekdayTaskList({ plan, onOpenTask, onRemoveTask }: WeekdayTaskL
         <ListRow
           badge={{ icon: 'coffee', color: 'slate' }}
           title="Rest day"
-          subtitle="Nothing planned, and no streak to lose"
+          subtitle="It never breaks your streak"
         />
       )}
       {plan.tasks.map(task => (
@@ -46,8 +54,7 @@ export function WeekdayTaskList({ plan, onOpenTask, onRemoveTask }: WeekdayTaskL
           key={task.id}
           badge={task}
           title={task.name}
-          subtitle={formatSubtitle(task)}
-          value={formatDuration(task.plannedMinutes * SECONDS_PER_MINUTE)}
+          {...formatDetails(task)}
           onPress={() => onOpenTask(task)}
           longPress={{ label: `Remove from ${weekdayName}`, onPress: () => onRemoveTask(task) }}
         />

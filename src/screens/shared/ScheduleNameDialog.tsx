@@ -47,7 +47,7 @@ export function ScheduleNameDialog({
         form={form}
         name="name"
         label="Schedule name"
-        placeholder="Fitness, Exam term…"
+        placeholder="e.g. Fitness"
         autoFocus
         onSubmitEditing={submitName}
       />

@@ -72,7 +72,7 @@ export function TaskEditorScreen({ navigation, route }: StackScreenProps<'TaskEd
           form={form}
           name="name"
           label="Name"
-          placeholder="Guitar, Spanish, Running…"
+          placeholder="e.g. Guitar"
           style={styles.name}
         />
       </View>
@@ -104,7 +104,7 @@ export function TaskEditorScreen({ navigation, route }: StackScreenProps<'TaskEd
         <ConfirmDialog
           isVisible={isDeleteVisible}
           onDismiss={() => setIsDeleteVisible(false)}
-          title={`Delete ${editedTask.name}?`}
+          title={`Delete “${editedTask.name}”?`}
           message="It leaves your week and its reminders stop. Its past entries stay in your history."
           confirmLabel="Delete"
           isDestructive
