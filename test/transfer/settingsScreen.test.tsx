@@ -187,7 +187,12 @@ describe('import', () => {
     });
     await pickFile(app, FILE);
     expect(screen.getByRole('button', { name: 'Replace' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Open timer' })).toBeOnTheScreen();
+
+    await pressButton('Open timer');
+    await app.advanceClock(1);
+    await pressButton('Stop');
+    await app.advanceClock(1);
+    expect(screen.getByRole('button', { name: 'Replace' })).toBeEnabled();
   });
 
   it('reports a Replace that could not be saved', async () => {
