@@ -63,4 +63,12 @@ export const TASK_DETAIL_STATES: ScreenState[] = [
     setUp: openTask,
   },
   { name: 'task-detail-deleted', data: { events: ONE_ENTRY.events }, setUp: openTask },
+  {
+    name: 'task-detail-unknown',
+    data: { tasks: [GUITAR] },
+    async setUp(page) {
+      await openTask(page);
+      await page.evaluate(() => window.rondoPreview.store.getState().commitPlan({ tasks: [] }));
+    },
+  },
 ];

@@ -19,7 +19,7 @@ export interface PickerOption<Value extends string> {
 }
 
 interface PickerFieldProps<Value extends string> {
-  /** The accessible name, and the title of the sheet on iOS. */
+  /** The title of the sheet on iOS. The accessible name is `<label>, <selected option>`. */
   label: string;
   options: readonly PickerOption<Value>[];
   value: Value;
@@ -86,7 +86,7 @@ function DropdownField<Value extends string>(props: PresentationProps<Value>) {
     <View style={[styles.dropdown, style]}>
       <Picker
         mode="dropdown"
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}, ${valueLabel}`}
         selectedValue={value}
         onValueChange={nextValue => onChange(nextValue)}
         onFocus={() => setIsFocused(true)}

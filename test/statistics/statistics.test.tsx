@@ -168,7 +168,7 @@ describe('the chart', () => {
 
     await pickOption(app, 'Range', '1 year');
 
-    expect(screen.getByText('Daily average for each week')).toBeOnTheScreen();
+    expect(screen.getByText('Daily average per week')).toBeOnTheScreen();
   });
 });
 

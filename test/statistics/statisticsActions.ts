@@ -19,7 +19,8 @@ export async function pickOption(app: TestApp, fieldLabel: string, optionLabel: 
     await pressButton(new RegExp(`^${fieldLabel}, `));
   }
   const nativePicker = screen.root.find(
-    ({ props }) => props.accessibilityLabel === fieldLabel && Array.isArray(props.items),
+    ({ props }) =>
+      Array.isArray(props.items) && String(props.accessibilityLabel).startsWith(fieldLabel),
   );
   const items = nativePicker.props.items as { label: string; value: string }[];
   const index = items.findIndex(item => item.label === optionLabel);

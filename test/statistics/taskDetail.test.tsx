@@ -197,7 +197,7 @@ test('a deleted task keeps its diary and loses its actions', async () => {
   ).toEqual([]);
 });
 
-test('an unknown task leads back to Today', async () => {
+test('a task that disappears while it is open leads back to Today', async () => {
   const app = await renderTaskDetail({ tasks: [buildTask()] });
   act(() => app.getState().commitPlan({ tasks: [] }));
 

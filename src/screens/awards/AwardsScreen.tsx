@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 14,
   },
-  tileTitle: { marginTop: 6 },
+  tileTitle: { flexGrow: 1, marginTop: 6 },
 });

@@ -11,14 +11,9 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { SPACING } from '../../ui/theme/tokens';
 import { useHaptics } from '../../ui/useHaptics';
+import { ChartHeader } from './ChartHeader';
 import { LinePlot, PLOT_HEIGHT, toPointIndex } from './LinePlot';
-import {
-  describeChart,
-  describePoint,
-  formatAxisDate,
-  formatPointDates,
-  formatPointValue,
-} from './statisticsText';
+import { describeChart, describePoint, formatAxisDate } from './statisticsText';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const EMPTY_AXIS_MAX_MINUTES = 60;
@@ -92,26 +87,7 @@ export function MinutesChart({ series, color }: MinutesChartProps) {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <AppText variant="bodyStrong" isHeader>
-          Daily minutes
-        </AppText>
-        {selectedPoint ? (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {`${formatPointDates(selectedPoint, unit)} · `}
-            <AppText variant="captionStrong">{formatPointValue(selectedPoint)}</AppText>
-          </AppText>
-        ) : (
-          <AppText variant="caption" color="onSurfaceVariant">
-            Nothing in this range
-          </AppText>
-        )}
-      </View>
-      {unit !== 'day' && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {`Daily average for each ${unit}`}
-        </AppText>
-      )}
+      <ChartHeader unit={unit} point={selectedPoint} />
       <View accessible aria-label={describeChart(series)} {...roleProps} style={styles.chart}>
         <View style={styles.valueAxis}>
           {[axisMaxMinutes, axisMaxMinutes / 2, 0].map(minutes => (
@@ -150,13 +126,6 @@ export function MinutesChart({ series, color }: MinutesChartProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   chart: { flexDirection: 'row', marginTop: SPACING.md },
   valueAxis: { height: PLOT_HEIGHT, minWidth: 18, justifyContent: 'space-between' },
   plotColumn: { flex: 1 },

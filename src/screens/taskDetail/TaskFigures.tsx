@@ -53,6 +53,6 @@ export function TaskFigures({ history }: { history: TaskHistory }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingVertical: 14 },
-  details: { paddingTop: SPACING.md, borderTopWidth: 1 },
+  card: { gap: SPACING.md, paddingHorizontal: SPACING.sm, paddingVertical: 14 },
+  details: { marginHorizontal: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

@@ -11,6 +11,9 @@ import { AppText } from '../../ui/AppText';
 import { TaskBadge } from '../../ui/TaskBadge';
 import { SPACING } from '../../ui/theme/tokens';
 
+/** A longer name is set in a smaller size. */
+const MAX_TITLE_LENGTH = 24;
+
 function PlanSummary({ task }: { task: Task }) {
   const weekStart = useAppStore(state => state.data.settings.weekStart);
   const { formatTime } = useTimeFormat();
@@ -39,7 +42,11 @@ export function TaskHeading({ historyTask: { name, color, icon }, task }: TaskHe
     <View style={styles.row}>
       <TaskBadge color={color} icon={icon} size={56} />
       <View style={styles.text}>
-        <AppText variant="title" isHeader maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          isHeader
+          maxFontSizeMultiplier={1.4}
+        >
           {name}
         </AppText>
         {task ? (
@@ -55,6 +62,6 @@ export function TaskHeading({ historyTask: { name, color, icon }, task }: TaskHe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
 });

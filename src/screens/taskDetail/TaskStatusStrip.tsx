@@ -95,7 +95,7 @@ export function TaskStatusStrip({ task }: { task: Task }) {
   if (session?.taskId === task.id) {
     return (
       <Strip icon="timer" text={SESSION_TEXTS[session.state]} isHighlighted>
-        <SessionClock variant="clockBody" color="primary" />
+        <SessionClock variant="clockBody" color="primary" style={styles.clock} />
       </Strip>
     );
   }
@@ -127,4 +127,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flexShrink: 1 },
+  clock: { paddingVertical: SPACING.sm },
 });
