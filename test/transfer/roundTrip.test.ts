@@ -101,7 +101,12 @@ const appData = fc
     });
     const data = { ...records, tasks: revisePlans(tasks, records.schedules, TODAY) };
     return { ...data, awards: evaluateAwards(buildAppData(data), NOW) };
-  });
+  })
+  .chain(data =>
+    fc
+      .shuffledSubarray(data.awards, { minLength: data.awards.length })
+      .map(awards => ({ ...data, awards })),
+  );
 
 it('export then Replace restores every exported collection exactly', async () => {
   await fc.assert(

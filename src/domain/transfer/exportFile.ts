@@ -1,5 +1,6 @@
 import type { AppData } from '../appData';
 import { listAwardStatuses } from '../awards';
+import type { LocalDate } from '../dates';
 import { toTimestamp } from '../dates';
 import { listAllEvents } from '../events';
 import type { PracticeEvent, Schedule, SkipPeriod, Task } from '../schemas';
@@ -31,6 +32,19 @@ export interface ExportFile {
 /** Appends `text` to the file that is being written. */
 export type TextWriter = (text: string) => Promise<void>;
 
+/** The earned awards in their stored order, which an import keeps, then the locked ones. */
+function listExportedAwards(history: PracticeHistory, today: LocalDate): ExportedAward[] {
+  const awards = listAwardStatuses(history, today).map(({ code, earnedAt, progress }) => ({
+    code,
+    earnedAt,
+    progress,
+  }));
+  return [
+    ...history.awards.flatMap(earned => awards.filter(({ code }) => code === earned.code)),
+    ...awards.filter(({ earnedAt }) => earnedAt === null),
+  ];
+}
+
 export function createExportFile(history: PracticeHistory, now: Now): ExportFile {
   return {
     formatVersion: EXPORT_FORMAT_VERSION,
@@ -38,11 +52,7 @@ export function createExportFile(history: PracticeHistory, now: Now): ExportFile
     schedules: history.schedules,
     tasks: history.tasks,
     skipPeriods: history.skipPeriods,
-    awards: listAwardStatuses(history, now.today).map(({ code, earnedAt, progress }) => ({
-      code,
-      earnedAt,
-      progress,
-    })),
+    awards: listExportedAwards(history, now.today),
     events: listAllEvents(history.eventsByMonth),
   };
 }
