@@ -29,6 +29,8 @@ export function NoticeBanner({ icon = 'bell-off', title, text, action, style }: 
     style: styles.link,
     contentStyle: styles.linkContent,
     labelStyle: styles.linkLabel,
+    // Paper keeps a button's label on one line, so larger text would overflow a narrow banner.
+    maxFontSizeMultiplier: 1.5,
   };
   return (
     <Banner
