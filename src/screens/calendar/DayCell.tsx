@@ -10,15 +10,20 @@ import { CORNERS, MIN_TARGET_SIZE } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useHaptics } from '../../ui/useHaptics';
 
-interface DayCellProps {
-  day: CalendarDay;
+/** The day's fields are separate props, so that `memo` compares them by value. */
+interface DayCellProps extends CalendarDay {
   today: LocalDate;
   isSelected: boolean;
   onSelect: (date: LocalDate) => void;
 }
 
 /** A plain `Pressable`: the animation hooks of 31 `PressableScale`s would slow a month change. */
-export const DayCell = memo(function DayCell({ day, today, isSelected, onSelect }: DayCellProps) {
+export const DayCell = memo(function DayCellContent({
+  today,
+  isSelected,
+  onSelect,
+  ...day
+}: DayCellProps) {
   const { colors, calendarShades } = useTheme();
   const haptics = useHaptics();
   const shade = day.shadeIndex === null ? undefined : calendarShades[day.shadeIndex];

@@ -53,7 +53,7 @@ export function MonthCard({
               day ? (
                 <DayCell
                   key={columnIndex}
-                  day={day}
+                  {...day}
                   today={today}
                   isSelected={day.date === selectedDate}
                   onSelect={onSelectDate}

@@ -13,7 +13,7 @@ interface SearchResultCardProps {
   terms: string[];
 }
 
-export const SearchResultCard = memo(function SearchResultCard({
+export const SearchResultCard = memo(function SearchResultCardContent({
   event,
   terms,
 }: SearchResultCardProps) {

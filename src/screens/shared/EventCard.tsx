@@ -27,7 +27,7 @@ interface EventCardProps {
 }
 
 /** An event in a list. Pressing it opens the event editor. */
-export const EventCard = memo(function EventCard({
+export const EventCard = memo(function EventCardContent({
   event,
   variant,
   noteContent = event.note,
