@@ -67,7 +67,10 @@ export function StarterPlanPreview({ plan }: { plan: StarterPlan }) {
         />
       </Card>
       {plan.tasks.map(task => (
-        <StarterTaskCard key={task.fields.name} task={task} />
+        // Focusable, so that a keyboard can scroll content that has no controls.
+        <View key={task.fields.name} accessible tabIndex={0}>
+          <StarterTaskCard task={task} />
+        </View>
       ))}
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         You can change every task afterwards. Reminders start off.
