@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SECONDS_PER_HOUR } from '../../domain/dates';
 import {
@@ -22,11 +22,11 @@ export function TaskFigures({ history }: { history: TaskHistory }) {
   const { colors } = useTheme();
   const { totalSec, meanSec, currentStreak, longestStreak, keptShare } = history;
   const formatTotal = totalSec < WHOLE_HOURS_MIN_SEC ? formatHoursMinutes : formatPractisedHours;
-  const detailParts = [
+  const details = [
     history.occasionCount > 0 && formatCount(history.occasionCount, 'occasion'),
     history.repetitionCount > 0 && formatCount(history.repetitionCount, 'rep'),
-    longestStreak > 0 && `longest streak ${formatInteger(longestStreak)}`,
-  ].filter(Boolean);
+    longestStreak > 0 && `Longest streak ${formatInteger(longestStreak)}`,
+  ].filter(detail => detail !== false);
 
   return (
     <Card style={styles.card}>
@@ -38,15 +38,14 @@ export function TaskFigures({ history }: { history: TaskHistory }) {
           { label: 'Kept', value: keptShare === null ? '—' : formatPercent(keptShare) },
         ]}
       />
-      {detailParts.length > 0 && (
-        <AppText
-          variant="caption"
-          color="onSurfaceVariant"
-          align="center"
-          style={[styles.details, { borderTopColor: colors.outlineVariant }]}
-        >
-          {detailParts.join(' · ')}
-        </AppText>
+      {details.length > 0 && (
+        <View style={[styles.details, { borderTopColor: colors.outlineVariant }]}>
+          {details.map(detail => (
+            <AppText key={detail} variant="caption" color="onSurfaceVariant" align="center">
+              {detail}
+            </AppText>
+          ))}
+        </View>
       )}
     </Card>
   );
@@ -54,5 +53,14 @@ export function TaskFigures({ history }: { history: TaskHistory }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingHorizontal: SPACING.sm, paddingVertical: 14 },
-  details: { marginHorizontal: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: SPACING.md,
+    rowGap: 2,
+    marginHorizontal: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+  },
 });
