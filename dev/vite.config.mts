@@ -14,7 +14,6 @@ const EXTENSIONS = [
   '.js',
   '.json',
 ];
-const GLOBALS = { __DEV__: 'true', global: 'globalThis' };
 
 /** Runs Reanimated's Babel plugin over the project's files, as Metro does. */
 function createWorkletsPlugin(): Plugin {
@@ -37,20 +36,29 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
-export default defineConfig({
-  root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [createWorkletsPlugin()],
-  define: GLOBALS,
-  oxc: { jsx: { runtime: 'automatic' } },
-  resolve: {
-    alias: { 'react-native': 'react-native-web' },
-    extensions: EXTENSIONS,
-  },
-  optimizeDeps: {
-    rolldownOptions: {
-      resolve: { extensions: EXTENSIONS },
-      moduleTypes: { '.js': 'jsx' },
-      transform: { define: GLOBALS },
+export default defineConfig(({ mode }) => {
+  const globals = { __DEV__: String(mode !== 'production'), global: 'globalThis' };
+  return {
+    root: fileURLToPath(new URL('.', import.meta.url)),
+    plugins: [createWorkletsPlugin()],
+    define: globals,
+    oxc: { jsx: { runtime: 'automatic' } },
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: EXTENSIONS,
     },
-  },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        moduleTypes: { '.js': 'jsx' },
+        transform: { define: globals },
+      },
+    },
+    build: {
+      outDir: '../build/preview',
+      emptyOutDir: true,
+      minify: false,
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    },
+  };
 });

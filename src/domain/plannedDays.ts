@@ -15,9 +15,22 @@ export function coversDate(skipPeriod: SkipPeriod, date: LocalDate): boolean {
 }
 
 export function getScheduledDays(revisions: PlanRevision[], month: MonthKey): DayMask {
-  let days = 0;
+  let weekdaysAtMonthStart: number[] = [];
+  const revisionsInMonth = [];
+  for (const revision of revisions) {
+    // As a string, every date in a month sorts after that month's key.
+    if (revision.fromDate < month) {
+      weekdaysAtMonthStart = revision.weekdays;
+    } else if (revision.fromDate.startsWith(month)) {
+      revisionsInMonth.push(revision);
+    } else {
+      break;
+    }
+  }
+
+  let days = getDaysOnWeekdays(month, weekdaysAtMonthStart);
   // Each revision overrides the earlier ones from its `fromDate` on.
-  for (const { fromDate, weekdays } of revisions) {
+  for (const { fromDate, weekdays } of revisionsInMonth) {
     const earlierDays = getDaysBefore(month, fromDate);
     days = (days & earlierDays) | (getDaysOnWeekdays(month, weekdays) & ~earlierDays);
   }

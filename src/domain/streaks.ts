@@ -3,7 +3,10 @@ import type { LocalDate, MonthKey } from './dates';
 import { getMonthKey, listMonths } from './dates';
 import type { DayMask } from './dayMasks';
 import { getDaysBefore, getDaysThrough } from './dayMasks';
+import { memoizeByIdentity, memoizeByValue } from './memoize';
 import { getPlannedDays } from './plannedDays';
+import type { SkipPeriod, Task } from './schemas';
+import type { MonthSummary } from './summaries';
 import { getMonthSummary } from './summaries';
 
 export interface Streaks {
@@ -20,18 +23,27 @@ interface MonthCompletion {
   incompleteDays: DayMask;
 }
 
-function getMonthCompletion(data: PracticeData, month: MonthKey): MonthCompletion {
-  const summary = getMonthSummary(data.eventsByMonth, month);
-  const getTaskPlan = getPlannedDays(data.skipPeriods);
-  let plannedDays = 0;
-  let incompleteDays = 0;
-  for (const task of data.tasks) {
-    const taskDays = getTaskPlan(task)(month);
-    plannedDays |= taskDays;
-    incompleteDays |= taskDays & ~(summary.get(task.id)?.practisedDays ?? 0);
-  }
-  return { plannedDays, incompleteDays };
-}
+/** Called as `getCompletion(skipPeriods)(tasks)(month)(summary)`, so a new event redoes one month. */
+const getCompletion = memoizeByIdentity((skipPeriods: SkipPeriod[]) =>
+  memoizeByIdentity((tasks: Task[]) => {
+    const plans = tasks.map(task => ({
+      taskId: task.id,
+      getDays: getPlannedDays(skipPeriods)(task),
+    }));
+    return memoizeByValue((month: MonthKey) =>
+      memoizeByIdentity((summary: MonthSummary): MonthCompletion => {
+        let plannedDays = 0;
+        let incompleteDays = 0;
+        for (const { taskId, getDays } of plans) {
+          const taskDays = getDays(month);
+          plannedDays |= taskDays;
+          incompleteDays |= taskDays & ~(summary.get(taskId)?.practisedDays ?? 0);
+        }
+        return { plannedDays, incompleteDays };
+      }),
+    );
+  }),
+);
 
 /**
  * A streak counts complete days. A day with nothing planned neither extends nor breaks it, and
@@ -43,9 +55,12 @@ export function calculateStreaks(data: PracticeData, today: LocalDate): Streaks 
   const [firstDate = today] = data.tasks
     .flatMap(task => task.planRevisions[0]?.fromDate ?? [])
     .sort();
+  const getMonthCompletion = getCompletion(data.skipPeriods)(data.tasks);
 
   for (const month of listMonths(getMonthKey(firstDate), getMonthKey(today))) {
-    const { plannedDays, incompleteDays } = getMonthCompletion(data, month);
+    const { plannedDays, incompleteDays } = getMonthCompletion(month)(
+      getMonthSummary(data.eventsByMonth, month),
+    );
     let completeDays = plannedDays & ~incompleteDays & getDaysThrough(month, today);
     let missedDays = incompleteDays & getDaysBefore(month, today);
     // Each shift moves the next day of the month into bit 0.
