@@ -2,6 +2,7 @@
  * Calendar arithmetic on dates that have no time zone. It uses UTC day numbers, so DST cannot
  * affect it, and avoids moment because these functions run in loops over the whole history.
  */
+import { memoizeByValue } from './memoize';
 
 /** `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
@@ -71,10 +72,12 @@ export function listDates(fromDate: LocalDate, toDate: LocalDate): LocalDate[] {
   return Array.from({ length }, (_, index) => fromDayNumber(firstDayNumber + index));
 }
 
+const getNextMonth = memoizeByValue((month: MonthKey) => addMonths(month, 1));
+
 /** Both bounds are inclusive. */
 export function listMonths(fromMonth: MonthKey, toMonth: MonthKey): MonthKey[] {
   const months = [];
-  for (let month = fromMonth; month <= toMonth; month = addMonths(month, 1)) {
+  for (let month = fromMonth; month <= toMonth; month = getNextMonth(month)) {
     months.push(month);
   }
   return months;

@@ -3,17 +3,15 @@ import { z } from 'zod';
 
 import { TASK_COLORS, TASK_ICONS } from './appearance';
 import type { Bounds } from './limits';
-import { DATE_LIMITS, isWithinLength, LIMITS } from './limits';
+import { DATE_LIMITS, LIMITS } from './limits';
 
 function createIntegerSchema({ min, max }: Bounds) {
   return z.int().min(min).max(max);
 }
 
+/** zod counts code points, so a character outside the BMP counts once. */
 function createTextSchema({ min, max }: Bounds) {
-  return z
-    .string()
-    .min(min)
-    .refine(text => isWithinLength(text, max), `must have at most ${max} characters`);
+  return z.string().min(min).max(max);
 }
 
 const idSchema = z.string().min(1);

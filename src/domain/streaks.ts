@@ -48,10 +48,12 @@ const getCompletion = memoizeByIdentity((skipPeriods: SkipPeriod[]) =>
 /**
  * A streak counts complete days. A day with nothing planned neither extends nor breaks it, and
  * today breaks nothing until it ends: Mon/Wed/Fri kept from a Monday to a Friday is a streak of 3.
- * For one task's streak, pass only that task in `data.tasks`.
  */
 export function calculateStreaks(data: PracticeData, today: LocalDate): Streaks {
-  const streaks = { currentStreak: 0, longestStreak: 0, completeDayCount: 0, missedDayCount: 0 };
+  let currentStreak = 0;
+  let longestStreak = 0;
+  let completeDayCount = 0;
+  let missedDayCount = 0;
   const [firstDate = today] = data.tasks
     .flatMap(task => task.planRevisions[0]?.fromDate ?? [])
     .sort();
@@ -66,14 +68,27 @@ export function calculateStreaks(data: PracticeData, today: LocalDate): Streaks 
     // Each shift moves the next day of the month into bit 0.
     for (; completeDays | missedDays; completeDays >>>= 1, missedDays >>>= 1) {
       if (completeDays & 1) {
-        streaks.completeDayCount += 1;
-        streaks.currentStreak += 1;
-        streaks.longestStreak = Math.max(streaks.longestStreak, streaks.currentStreak);
+        completeDayCount += 1;
+        currentStreak += 1;
       } else if (missedDays & 1) {
-        streaks.missedDayCount += 1;
-        streaks.currentStreak = 0;
+        missedDayCount += 1;
+        longestStreak = Math.max(longestStreak, currentStreak);
+        currentStreak = 0;
       }
     }
   }
-  return streaks;
+  longestStreak = Math.max(longestStreak, currentStreak);
+  return { currentStreak, longestStreak, completeDayCount, missedDayCount };
+}
+
+/** Keeps the identity of the array, on which `getCompletion` is cached. */
+const toTaskList = memoizeByIdentity((task: Task) => [task]);
+
+/** The same rule over one task alone. Without a task record, nothing was planned. */
+export function calculateTaskStreaks(
+  data: PracticeData,
+  task: Task | undefined,
+  today: LocalDate,
+): Streaks {
+  return calculateStreaks({ ...data, tasks: task ? toTaskList(task) : [] }, today);
 }

@@ -116,6 +116,15 @@ export const getAllTimeTotalsByTask = memoizeByIdentity((eventsByMonth: EventsBy
   ),
 );
 
+/** One task's all-time totals, without summing those of the other tasks. */
+export function sumTaskTotals(eventsByMonth: EventsByMonth, taskId: string): Totals {
+  return sumTotals(
+    listEventMonths(eventsByMonth).flatMap(
+      month => getMonthSummary(eventsByMonth, month).get(taskId) ?? [],
+    ),
+  );
+}
+
 /** Null when there are no occasions. */
 export function getMeanSec({ totalSec, occasionCount }: Totals): number | null {
   return occasionCount > 0 ? totalSec / occasionCount : null;

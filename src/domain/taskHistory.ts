@@ -16,9 +16,9 @@ import {
   sumValues,
 } from './rangeTotals';
 import type { PracticeEvent } from './schemas';
-import { calculateStreaks } from './streaks';
+import { calculateTaskStreaks } from './streaks';
 import type { Totals } from './summaries';
-import { getAllTimeTotalsByTask, getMeanSec, getMonthSummary, sumTotals } from './summaries';
+import { getMeanSec, getMonthSummary, sumTaskTotals } from './summaries';
 import { findById } from './tasks';
 
 export const HEAT_MAP_WEEK_COUNT = 20;
@@ -77,8 +77,8 @@ export function calculateTaskHistory(data: PracticeData, query: TaskHistoryQuery
   const { taskId, today } = query;
   const { eventsByMonth } = data;
   const task = findById(data.tasks, taskId);
-  const totals = getAllTimeTotalsByTask(eventsByMonth).get(taskId) ?? sumTotals([]);
-  const streaks = calculateStreaks({ ...data, tasks: task ? [task] : [] }, today);
+  const totals = sumTaskTotals(eventsByMonth, taskId);
+  const streaks = calculateTaskStreaks(data, task, today);
   const plannedDayCount = streaks.completeDayCount + streaks.missedDayCount;
   const heatMap = buildHeatMap(eventsByMonth, query);
   return {

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { formatInteger } from '../format';
 import type { Bounds } from '../limits';
-import { isWithinLength } from '../limits';
 
 /** The code points of zero in the scripts that number pads type. Each is followed by 1..9. */
 const ZERO_CODE_POINTS = [
@@ -50,5 +49,5 @@ export function createTextField({ min, max }: Bounds, blankMessage = 'Enter a na
     .string()
     .trim()
     .min(min, blankMessage)
-    .refine(text => isWithinLength(text, max), `Use at most ${formatInteger(max)} characters`);
+    .max(max, `Use at most ${formatInteger(max)} characters`);
 }

@@ -70,6 +70,8 @@ export async function validateExportFile(
     uniqueField: Key,
     onRecordProgress: ProgressCallback,
   ): Promise<Output[]> {
+    // Compiling takes a few milliseconds, and validates a record several times faster.
+    const compiledSchema = z.compile(schema);
     const records: Output[] = [];
     const seenKeys = new Set<string>();
     const getContext = () =>
@@ -77,7 +79,7 @@ export async function validateExportFile(
 
     await forEachBatch(collections[name], onRecordProgress, batch => {
       for (const value of batch) {
-        const record = parseOrRefuse(schema, value, getContext);
+        const record = parseOrRefuse(compiledSchema, value, getContext);
         const key = record[uniqueField];
         if (seenKeys.has(key)) {
           throw new ImportRefusal(
