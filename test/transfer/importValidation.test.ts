@@ -42,7 +42,7 @@ describe('a refused file', () => {
     [
       'a long note',
       withEvent({ note: 'x'.repeat(2001) }),
-      '“note” must have at most 2000 characters',
+      '“note” must be at most 2,000 characters long',
     ],
     [
       'intervals without times',
