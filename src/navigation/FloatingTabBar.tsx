@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomFade } from '../ui/BottomFade';
@@ -9,6 +10,7 @@ import { TAB_BAR_HEIGHT, TAB_BAR_OVERHANG, useTabBarLayout } from '../ui/useTabB
 import type { TabRoutes } from './routes';
 import { TabButton } from './TabButton';
 import { TimerTabButton } from './TimerTabButton';
+import { usePreloadTabs } from './usePreloadTabs';
 
 /** The width of the gap in the middle of the bar that the timer button covers. */
 const TIMER_SLOT_WIDTH = 68;
@@ -26,13 +28,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     borderColor: colors.outlineVariant,
     boxShadow: shadows.floating,
   };
+  const selectTab = useCallback((name: keyof TabRoutes) => navigation.navigate(name), [navigation]);
+  usePreloadTabs(navigation);
 
   const renderTab = (name: keyof TabRoutes, icon: IconName) => (
     <TabButton
       label={name}
       icon={icon}
       isSelected={state.routes[state.index]?.name === name}
-      onPress={() => navigation.navigate(name)}
+      onSelect={selectTab}
     />
   );
 

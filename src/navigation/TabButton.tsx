@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -7,15 +8,21 @@ import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { CORNERS, SPRINGS } from '../ui/theme/tokens';
 import { useTheme } from '../ui/theme/useTheme';
+import type { TabRoutes } from './routes';
 
 interface TabButtonProps {
-  label: string;
+  label: keyof TabRoutes;
   icon: IconName;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: keyof TabRoutes) => void;
 }
 
-export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButtonContent({
+  label,
+  icon,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'onSurfaceVariant';
   const indicatorStyle = useAnimatedStyle(() => ({
@@ -30,7 +37,7 @@ export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) 
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       haptic="selection"
-      onPress={onPress}
+      onPress={() => onSelect(label)}
       style={styles.tab}
     >
       <Icon name={icon} size={22} color={color} />
@@ -47,7 +54,7 @@ export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps) 
       />
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 2 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../hooks/useAppStore';
@@ -13,7 +13,7 @@ import { useStackNavigation } from './useStackNavigation';
 const SIZE = 64;
 
 /** Shows the session's clock and opens its timer. Without a session, it offers the tasks. */
-export function TimerTabButton() {
+export const TimerTabButton = memo(function TimerTabButtonContent() {
   const navigation = useStackNavigation();
   const { colors, shadows } = useTheme();
   const session = useAppStore(state => state.data.session);
@@ -60,7 +60,7 @@ export function TimerTabButton() {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

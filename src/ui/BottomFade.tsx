@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from './theme/useTheme';
 
 /** Fades scrolling content into the page, so that none shows around a floating bar. */
-export function BottomFade({ height }: { height: number }) {
+export const BottomFade = memo(function BottomFadeContent({ height }: { height: number }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.fade}>
@@ -19,7 +20,7 @@ export function BottomFade({ height }: { height: number }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ICONS } from './icons';
 import { resolveColor, type ColorInput } from './theme/theme';
 import { useTheme } from './theme/useTheme';
@@ -15,7 +16,7 @@ interface IconProps {
 }
 
 /** A decorative icon; the control around it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function IconContent({
   name,
   size = 20,
   color = 'onSurface',
@@ -34,4 +35,4 @@ export function Icon({
       strokeWidth={strokeWidth}
     />
   );
-}
+});

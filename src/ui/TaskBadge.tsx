@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TaskColor } from '../domain/appearance';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +14,11 @@ interface TaskBadgeProps extends BadgeAppearance {
 }
 
 /** An icon on a tinted, rounded square. */
-export function TaskBadge({ color, icon, size = 40 }: TaskBadgeProps) {
+export const TaskBadge = memo(function TaskBadgeContent({
+  color,
+  icon,
+  size = 40,
+}: TaskBadgeProps) {
   const { tint, text } = useTheme().taskColors[color];
   const shape = { width: size, height: size, borderRadius: Math.round(size * 0.3) };
   return (
@@ -21,7 +26,7 @@ export function TaskBadge({ color, icon, size = 40 }: TaskBadgeProps) {
       <Icon name={icon} size={Math.round(size / 2)} color={text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },

@@ -23,6 +23,11 @@ function renderEventCard({ item }: ListRenderItemInfo<PracticeEvent>) {
   return <EventCard event={item} variant="task" style={styles.card} />;
 }
 
+/** With position keys, selecting another day updates the cards instead of mounting new ones. */
+function getPositionKey(_event: PracticeEvent, index: number): string {
+  return String(index);
+}
+
 export function CalendarScreen() {
   const data = usePracticeData();
   const contentStyle = useTabContentStyle();
@@ -49,6 +54,7 @@ export function CalendarScreen() {
         ref={listRef}
         data={events}
         renderItem={renderEventCard}
+        keyExtractor={getPositionKey}
         initialNumToRender={INITIAL_CARD_COUNT}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={contentStyle}

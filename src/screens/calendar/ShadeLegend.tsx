@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
@@ -5,7 +6,11 @@ import { CORNERS, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
 
 /** Hidden from screen readers, for which each day states its own minutes. */
-export function ShadeLegend({ hasDaysOff }: { hasDaysOff: boolean }) {
+export const ShadeLegend = memo(function ShadeLegendContent({
+  hasDaysOff,
+}: {
+  hasDaysOff: boolean;
+}) {
   const { colors, calendarShades } = useTheme();
   return (
     <View aria-hidden style={styles.legend}>
@@ -24,7 +29,7 @@ export function ShadeLegend({ hasDaysOff }: { hasDaysOff: boolean }) {
       </View>
     </View>
   );
-}
+});
 
 function LegendText({ text }: { text: string }) {
   return (

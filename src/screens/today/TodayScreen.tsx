@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
 import { getDayPlan } from '../../domain/dayPlan';
@@ -20,7 +20,10 @@ import { UnplannedEventList } from './UnplannedEventList';
 /** The date that the screen shows. A selection ends when the date rolls over. */
 function useSelectedDate(today: LocalDate) {
   const [selection, setSelection] = useState({ selectedOn: today, date: today });
-  const selectDate = (date: LocalDate) => setSelection({ selectedOn: today, date });
+  const selectDate = useCallback(
+    (date: LocalDate) => setSelection({ selectedOn: today, date }),
+    [today],
+  );
   return [selection.selectedOn === today ? selection.date : today, selectDate] as const;
 }
 
