@@ -57,3 +57,15 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A phone detaches the tabs that are not selected. React Navigation's browser fallback only moves
+ * them behind, where they would be restyled and painted again at each tab switch.
+ */
+#root [style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+
+#root [style*='z-index: -1'] > * {
+  pointer-events: auto;
+}

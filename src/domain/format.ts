@@ -2,7 +2,14 @@
 import moment from 'moment';
 
 import type { LocalDate, TimeOfDay, WeekStart } from './dates';
-import { DAYS_PER_WEEK, listWeekdays, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './dates';
+import {
+  DAYS_PER_WEEK,
+  listWeekdays,
+  MS_PER_DAY,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+  toDayNumber,
+} from './dates';
 
 const DATE_PATTERNS = {
   /** Thursday */
@@ -32,7 +39,7 @@ const DATE_PATTERNS = {
 export type DatePattern = keyof typeof DATE_PATTERNS;
 
 export function formatDate(date: LocalDate, pattern: DatePattern): string {
-  return moment.utc(date).format(DATE_PATTERNS[pattern]);
+  return moment.utc(toDayNumber(date) * MS_PER_DAY).format(DATE_PATTERNS[pattern]);
 }
 
 /** "Thu 14 Jan", or "Thu 14 Jan 2021" for a date outside the year of `today`. */

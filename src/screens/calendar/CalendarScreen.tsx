@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { describeCalendarMonth, getCalendarMonth } from '../../domain/calendar';
@@ -41,6 +41,8 @@ export function CalendarScreen() {
     () => getDayEvents(data.eventsByMonth, selectedDate),
     [data.eventsByMonth, selectedDate],
   );
+  // The grid answers a tap first; the cards follow in the next render.
+  const listedEvents = useDeferredValue(events);
 
   return (
     <ScreenFrame>
@@ -52,7 +54,7 @@ export function CalendarScreen() {
       />
       <FlatList
         ref={listRef}
-        data={events}
+        data={listedEvents}
         renderItem={renderEventCard}
         keyExtractor={getPositionKey}
         initialNumToRender={INITIAL_CARD_COUNT}
