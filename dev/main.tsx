@@ -29,4 +29,4 @@ function renderInto(elementId: string, content: ReactNode): void {
 }
 
 renderInto('root', <App services={services} store={store} />);
-renderInto('panel', <PhonePanel services={services} />);
+renderInto('panel', <PhonePanel services={services} store={store} />);

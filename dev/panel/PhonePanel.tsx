@@ -1,11 +1,12 @@
 import { useEffect, useReducer } from 'react';
 
 import type { NotificationPermission } from '../../src/domain/notifications/notificationTypes';
+import type { AppStore } from '../../src/store/storeTypes';
 import type { PreviewServices } from '../createPreviewServices';
 import { NotificationList } from './NotificationList';
 
 /** Controls the parts of the simulated phone that are outside the app. */
-export function PhonePanel({ services }: { services: PreviewServices }) {
+export function PhonePanel({ services, store }: { services: PreviewServices; store: AppStore }) {
   const { notifier, lifecycle, storage } = services;
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => notifier.subscribe(rerender), [notifier]);
@@ -49,6 +50,8 @@ export function PhonePanel({ services }: { services: PreviewServices }) {
           onChange={({ target }) =>
             changeSystemSetting(() => {
               notifier.permission = target.value as NotificationPermission;
+              // Android cannot tell a refusal from a prompt that was never shown; the app records it.
+              store.getState().updateSettings({ notificationsAsked: target.value !== 'notAsked' });
             })
           }
         >
