@@ -6,6 +6,8 @@ import type { AppDataOverrides } from '../test/builders';
 import { buildAppData } from '../test/builders';
 
 const TIME_ZONE = 'Europe/Berlin';
+/** The part of a phone's height that its keyboard covers. */
+const KEYBOARD_HEIGHT_RATIO = 0.4;
 
 export interface PreviewOptions {
   /** The local time at launch, as `YYYY-MM-DD HH:mm`. Defaults to a Thursday afternoon. */
@@ -60,4 +62,11 @@ export async function clickTab(page: Page, name: string): Promise<void> {
 
 export async function fillInput(page: Page, name: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** The browser shows no keyboard, so this shortens the viewport by one and focuses the input. */
+export async function focusInputWithKeyboard(page: Page, name: string): Promise<void> {
+  const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)) });
+  await page.getByRole('textbox', { name, exact: true }).click();
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildIntervalTask, THURSDAY, TUESDAY } from '../../test/builders';
-import { clickButton, clickTab, fillInput } from '../preview';
+import { clickButton, clickTab, fillInput, focusInputWithKeyboard } from '../preview';
 import type { ScreenState } from '../screenState';
 
 const TABATA_DATA = {
@@ -47,6 +47,13 @@ export const TASK_EDITOR_STATES: ScreenState[] = [
   { name: 'task-editor-new', setUp: openNewTask },
   { name: 'task-editor-interval', setUp: openNewIntervalTask },
   { name: 'task-editor-edit', data: TABATA_DATA, setUp: openTabataEditor },
+  {
+    name: 'task-editor-keyboard',
+    async setUp(page) {
+      await openNewIntervalTask(page);
+      await focusInputWithKeyboard(page, 'Work seconds');
+    },
+  },
   {
     name: 'task-editor-more-options',
     async setUp(page) {

@@ -4,7 +4,7 @@ import type { Task, TimerSession } from '../../src/domain/schemas';
 import { finishSession, pauseSession } from '../../src/domain/timer';
 import { buildEvent, buildIntervalTask, buildTask, THURSDAY } from '../../test/builders';
 import { buildSession } from '../../test/timer/buildSession';
-import { clickButton, fillInput } from '../preview';
+import { clickButton, fillInput, focusInputWithKeyboard } from '../preview';
 import type { ScreenState } from '../screenState';
 
 /** The preview's default launch time. */
@@ -122,6 +122,10 @@ export const TIMER_STATES: ScreenState[] = [
   createSessionState('timer-finish', {
     ...FINISHED_GUITAR,
     setUp: page => fillInput(page, 'Note', 'Chorus clean'),
+  }),
+  createSessionState('timer-finish-keyboard', {
+    ...FINISHED_GUITAR,
+    setUp: page => focusInputWithKeyboard(page, 'Note'),
   }),
   createSessionState('timer-finish-errors', {
     ...FINISHED_GUITAR,
