@@ -73,6 +73,9 @@ function listActions(notification: AppNotification): TimerAction[] {
 }
 
 function hasTimedOut({ notification, atMs }: DisplayedNotification, nowMs: number): boolean {
+  if (notification.kind === 'ongoing') {
+    return (notification.endsAtMs ?? Infinity) <= nowMs;
+  }
   return notification.kind === 'timerAlert' && atMs + (notification.timeoutMs ?? Infinity) <= nowMs;
 }
 

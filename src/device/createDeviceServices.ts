@@ -17,7 +17,7 @@ export function createDeviceServices(): Services {
     storage: createKeyValueStorage(),
     clock,
     lifecycle: createAppLifecycle(),
-    notifier: createNotifier(),
+    notifier: createNotifier(clock),
     alertPlayer: createAlertPlayer(),
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),

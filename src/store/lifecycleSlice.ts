@@ -21,6 +21,7 @@ export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
   const { services, get, set, subscribe } = context;
   let midnightTimeout: ReturnType<typeof setTimeout> | undefined;
   let cleanups: (() => void)[] = [];
+  let latestLoad = Promise.resolve();
 
   /** Catches up with the time that passed while JS timers were not running. */
   function refresh(): void {
@@ -38,9 +39,19 @@ export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
     }
   }
 
-  async function load(): Promise<void> {
-    await get().hydrate();
-    refresh();
+  function load(): Promise<void> {
+    latestLoad = get().hydrate().then(refresh);
+    return latestLoad;
+  }
+
+  function handleForegroundChange(isForeground: boolean): void {
+    set({ isForeground });
+    // The read may have failed much earlier, when a notification started this process without UI.
+    if (isForeground && get().loadStatus === 'unreadable') {
+      void load();
+    } else {
+      refresh();
+    }
   }
 
   return {
@@ -49,15 +60,12 @@ export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
 
     start() {
       set({ isStarted: true });
-      const loading = load();
+      void load();
       cleanups = [
-        services.lifecycle.subscribe(isForeground => {
-          set({ isForeground });
-          refresh();
-        }),
+        services.lifecycle.subscribe(handleForegroundChange),
         // An event can start the process, and then arrives before the data has loaded.
         services.notifier.onAction(async event => {
-          await loading;
+          await latestLoad;
           if (get().loadStatus === 'ready') {
             await get().handleNotifierEvent(event);
           }
@@ -69,7 +77,7 @@ export function createLifecycleSlice(context: SliceContext): LifecycleSlice {
         }),
         startTimerAlertDriver(context),
       ];
-      return loading;
+      return latestLoad;
     },
     retryLoad: load,
     stop() {

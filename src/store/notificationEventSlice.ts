@@ -58,6 +58,8 @@ export function createNotificationEventSlice({ get, set }: SliceContext): Notifi
     async handleNotifierEvent(event) {
       applyEvent(event);
       await get().reconcileNotifications();
+      // Retries a failed write: a process without UI has no return to the foreground to do so.
+      get().persist();
       await get().waitForWrites();
     },
   };

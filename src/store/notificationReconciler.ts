@@ -9,9 +9,20 @@ export interface SystemNotifications {
   displayedIds: string[];
 }
 
+interface ApplyOptions {
+  /** Receives each Notifier rejection. The remaining calls are still made. */
+  onError: (error: unknown) => void;
+  /** When it returns true, the remaining triggers are left for the next `applyPlan` call. */
+  isPlanOutdated: () => boolean;
+}
+
 export interface NotificationReconciler {
   /** Makes the system's notifications match `plan`. Calls must not overlap. */
-  applyPlan(plan: NotificationPlan, system: SystemNotifications): Promise<void>;
+  applyPlan(
+    plan: NotificationPlan,
+    system: SystemNotifications,
+    options: ApplyOptions,
+  ): Promise<void>;
   /** True if this process scheduled the trigger and has not cancelled it. */
   isScheduled(id: string): boolean;
 }
@@ -74,7 +85,7 @@ export function createNotificationReconciler({
   }
 
   return {
-    async applyPlan(plan, system) {
+    async applyPlan(plan, system, { onError, isPlanOutdated }) {
       // iOS stores a trigger as a wall-clock time, so a zone change moves every instant.
       const timeZone = clock.getTimeZone();
       if (timeZone !== scheduledTimeZone) {
@@ -94,10 +105,14 @@ export function createNotificationReconciler({
       );
 
       // Cancelling first keeps the pending count within the system's limit throughout.
-      await cancelTriggers(obsoleteIds);
-      await updateDisplayed(plan, system.displayedIds);
+      await cancelTriggers(obsoleteIds).catch(onError);
+      await updateDisplayed(plan, system.displayedIds).catch(onError);
       for (const trigger of changedTriggers) {
-        await scheduleTrigger(trigger);
+        await scheduleTrigger(trigger).catch(onError);
+        // A plan can hold hundreds of triggers, and a Pause must not wait for all of them.
+        if (isPlanOutdated()) {
+          return;
+        }
       }
     },
 

@@ -21,7 +21,10 @@ export interface NotificationSlice {
   requestNotificationPermission: () => Promise<void>;
   /** Opens the system page that resolves `notificationProblem`. Never rejects. */
   openNotificationSettings: () => Promise<void>;
-  /** Queues a run that makes the system's notifications match the state. Never rejects. */
+  /**
+   * Queues a run that makes the system's notifications match the state. Resolves when no run is
+   * active or waiting, and never rejects.
+   */
   reconcileNotifications: () => Promise<void>;
   isTriggerScheduled: (id: string) => boolean;
 }
@@ -38,7 +41,7 @@ export function createNotificationSlice({ services, get, set }: SliceContext): N
   const reconciler = createNotificationReconciler(services);
   // Separate from the write queue, so that a slow or failing write cannot delay a cancellation.
   const queue = createSerialQueue();
-  let waitingRun: Promise<void> | null = null;
+  let isRunWaiting = false;
   let permissionRequest: Promise<void> | null = null;
 
   function canReconcile(): boolean {
@@ -67,20 +70,25 @@ export function createNotificationSlice({ services, get, set }: SliceContext): N
     }
   }
 
-  function saveScheduledIds(plan: NotificationPlan, sessionId: string | undefined): void {
+  function saveScheduledIds(plan: NotificationPlan): void {
     const { session } = get().data;
     const ids = plan.triggers.map(({ id }) => id).filter(isTimerAlertId);
-    const isCurrentSession = canReconcile() && session !== null && session.id === sessionId;
-    if (isCurrentSession && ids.join() !== session.scheduledNotificationIds.join()) {
+    if (canReconcile() && session && ids.join() !== session.scheduledNotificationIds.join()) {
       get().commit({ session: { ...session, scheduledNotificationIds: ids } });
     }
   }
 
   async function reconcile(): Promise<void> {
+    const errors: unknown[] = [];
+    // A failed listing counts as empty: the reconciler also records what this process scheduled.
+    function handleListingError(error: unknown): string[] {
+      errors.push(error);
+      return [];
+    }
     const [access, pendingIds, displayedIds] = await Promise.all([
       readAccess(),
-      notifier.getPendingIds(),
-      notifier.getDisplayedIds(),
+      notifier.getPendingIds().catch(handleListingError),
+      notifier.getDisplayedIds().catch(handleListingError),
     ]);
     if (!canReconcile()) {
       return;
@@ -89,9 +97,18 @@ export function createNotificationSlice({ services, get, set }: SliceContext): N
     const { data, is24Hour, isForeground } = get();
     const { profile } = notifier;
     const plan = planNotifications({ data, now, is24Hour, isForeground, access, profile });
-    await reconciler.applyPlan(plan, { pendingIds, displayedIds });
+    await reconciler.applyPlan(
+      plan,
+      { pendingIds, displayedIds },
+      { onError: error => errors.push(error), isPlanOutdated: () => isRunWaiting },
+    );
+    if (errors.length > 0) {
+      throw errors[0];
+    }
     setStatus(access.permission, getProblem(access));
-    saveScheduledIds(plan, data.session?.id);
+    if (!isRunWaiting) {
+      saveScheduledIds(plan);
+    }
   }
 
   function reportFailure(error: unknown): void {
@@ -135,13 +152,16 @@ export function createNotificationSlice({ services, get, set }: SliceContext): N
 
     reconcileNotifications() {
       // A run reads the state when it starts, so one waiting run serves every caller until then.
-      waitingRun ??= queue.enqueue(async () => {
-        waitingRun = null;
-        if (canReconcile()) {
-          await reconcile().catch(reportFailure);
-        }
-      });
-      return waitingRun;
+      if (!isRunWaiting) {
+        isRunWaiting = true;
+        void queue.enqueue(async () => {
+          isRunWaiting = false;
+          if (canReconcile()) {
+            await reconcile().catch(reportFailure);
+          }
+        });
+      }
+      return queue.waitUntilIdle();
     },
 
     isTriggerScheduled: id => reconciler.isScheduled(id),

@@ -43,6 +43,7 @@ export function createRandomUser(phone: TestPhone, random: Random) {
       mode: 'interval',
       workSec: 20,
       restSec: 10,
+      prepareSec: random.pickItem([0, 10]),
       rounds: random.pickItem([3, 99]),
     } as const;
     getState().saveTask(taskId, getState().data.schedules[0]?.id ?? null, {
@@ -107,20 +108,20 @@ export function createRandomUser(phone: TestPhone, random: Random) {
     );
   }
 
-  /** Runs `whileAway` with the app in the background or not running, then opens the app again. */
-  async function leaveApp(isKilled: boolean, whileAway: () => unknown): Promise<void> {
+  /** Runs `runBackgroundStep` with the app in the background or not running, then opens the app again. */
+  async function leaveApp(isKilled: boolean, runBackgroundStep: () => unknown): Promise<void> {
     await phone.setForeground(false);
     if (isKilled) {
       phone.kill();
     }
-    await whileAway();
+    await runBackgroundStep();
     await phone.setForeground(true);
     if (isKilled) {
       await phone.launch();
     }
   }
 
-  const stepsWhileAway: UserStep[] = [
+  const backgroundSteps: UserStep[] = [
     { name: 'wait seconds', run: () => phone.jumpClock(random.getInteger(1, 120)) },
     { name: 'wait days', run: () => phone.jumpClock(random.getInteger(3600, 3 * 86_400)) },
     {
@@ -163,7 +164,7 @@ export function createRandomUser(phone: TestPhone, random: Random) {
     { name: 'mute', run: () => getState().toggleTimerMute() },
     { name: 'finish', run: saveSessionTwice },
     { name: 'stay in the app', run: () => phone.advanceClock(random.getInteger(1, 90)) },
-    ...stepsWhileAway.flatMap(({ name, run }) => [
+    ...backgroundSteps.flatMap(({ name, run }) => [
       { name: `in the background, ${name}`, run: () => leaveApp(false, run) },
       { name: `after a kill, ${name}`, run: () => leaveApp(true, run) },
     ]),

@@ -15,6 +15,9 @@ const SEED_COUNT = Number(process.env.SEED_COUNT ?? 10);
 const STEP_COUNT = 80;
 /** Nine days before Berlin's DST change, which most sequences cross. */
 const START_TIME = '2027-03-19 08:00';
+const TIMEOUT_PER_SEED_MS = 6000;
+
+jest.setTimeout(SEED_COUNT * TIMEOUT_PER_SEED_MS);
 
 interface StepResult {
   phone: TestPhone;

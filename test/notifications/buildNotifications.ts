@@ -47,6 +47,7 @@ export function buildOngoing(overrides: Partial<OngoingNotification> = {}): Ongo
     sessionId: 'session-1',
     state: 'running',
     chronometer: { direction: 'down', baseMs: Date.now() + 20_000 },
+    endsAtMs: Date.now() + 80_000,
     ...overrides,
   };
 }

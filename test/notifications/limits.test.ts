@@ -88,3 +88,34 @@ test('a tick schedules triggers for that task only', async () => {
   expect(schedule.mock.calls.map(([{ title }]) => title)).toEqual(new Array(4).fill('Task 0'));
   expect(scheduleWeekly).not.toHaveBeenCalled();
 });
+
+describe('with a Notifier that takes 200 ms to schedule a trigger', () => {
+  async function startTimerWithSlowNotifier() {
+    const task = buildIntervalTask({ workSec: 5, restSec: 5, rounds: 25 });
+    const phone = await createTestPhone({ data: { tasks: [task] } });
+    const { notifier } = phone.services;
+    const { schedule } = notifier;
+    notifier.schedule = async trigger => {
+      await new Promise<void>(resolve => setTimeout(resolve, 200));
+      await schedule(trigger);
+    };
+    phone.getState().startTimer(task.id);
+    await phone.advanceClock(1);
+    return phone;
+  }
+
+  test('no alert fires after a Pause during the scheduling', async () => {
+    const phone = await startTimerWithSlowNotifier();
+    phone.getState().pauseTimer();
+    await phone.setForeground(false);
+    await phone.advanceClock(60);
+    expect(phone.services.notifier.deliveries).toEqual([]);
+  });
+
+  test('every alert fires after leaving the app during the scheduling', async () => {
+    const phone = await startTimerWithSlowNotifier();
+    await phone.setForeground(false);
+    await phone.advanceClock(250);
+    expect(phone.services.notifier.deliveries).toHaveLength(49);
+  });
+});

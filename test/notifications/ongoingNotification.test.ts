@@ -40,7 +40,15 @@ describe('content', () => {
     });
   });
 
-  testOnAndroid('gives way to the finish notification in the background', async () => {
+  test('is not shown again by a reconciliation after the last round’s end', async () => {
+    const { phone, getOngoing } = await startTestTimer();
+    await phone.setForeground(false);
+    jest.setSystemTime(Date.now() + 80_000);
+    await phone.getState().reconcileNotifications();
+    expect(getOngoing()).toBeUndefined();
+  });
+
+  testOnAndroid('is replaced by the finish notification in the background', async () => {
     const { phone, notifier } = await startTestTimer();
     await phone.setForeground(false);
     await phone.jumpClock(100);
@@ -140,14 +148,14 @@ describe('actions', () => {
     expect(phone.getState().navigationRequest).toBeNull();
   });
 
-  test('Stop asks for the Timer screen, where the entry is saved', async () => {
+  test('Stop requests the Timer screen, where the entry is saved', async () => {
     const { phone, pressOngoingAction } = await startTestTimer();
     await phone.advanceClock(10);
     await pressOngoingAction('stop');
     expect(phone.getState().navigationRequest).toEqual({ screen: 'Timer' });
   });
 
-  test('a tap asks for the Timer screen', async () => {
+  test('a tap requests the Timer screen', async () => {
     const { phone, notifier } = await startTestTimer();
     await phone.setForeground(false);
     await notifier.tap(ONGOING_NOTIFICATION_ID);

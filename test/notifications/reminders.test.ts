@@ -224,7 +224,7 @@ describe('a tap', () => {
     await notifier.tap(notifier.listDisplayed()[0]?.notification.id ?? '');
   }
 
-  test('asks for the task’s screen, also when it launches the app', async () => {
+  test('requests the task’s screen, also when it launches the app', async () => {
     const phone = await createPhone();
     await leaveAppClosed(phone, 1);
     await tapReminder(phone);
@@ -232,7 +232,7 @@ describe('a tap', () => {
     expect(phone.getState().navigationRequest).toEqual({ screen: 'TaskDetail', taskId: 'guitar' });
   });
 
-  test('asks for nothing when the task has been deleted since', async () => {
+  test('requests no screen when the task has been deleted since', async () => {
     const phone = await createPhone();
     await phone.advanceClock(DAY_SEC);
     phone.getState().deleteTask('guitar');

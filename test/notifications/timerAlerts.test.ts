@@ -74,7 +74,7 @@ describe('20 s work, 10 s rest and 3 rounds', () => {
     },
   );
 
-  test('vibrates once at each phase end, in front and in the background', async () => {
+  test('vibrates once at each phase end, in the foreground and the background', async () => {
     const { phone, listVibrationTimes } = await startTestTimer();
     await phone.advanceClock(40);
     await phone.setForeground(false);

@@ -1,12 +1,15 @@
 import type { Notification, NotificationAndroid } from '@notifee/react-native';
 import { AndroidCategory, AndroidDefaults, AndroidVisibility } from '@notifee/react-native';
 
+import { MS_PER_DAY } from '../../domain/dates';
 import type { AppNotification, TimerAction } from '../../domain/notifications/notificationTypes';
 import { TIMER_ACTION_LABELS, TIMER_ACTIONS } from '../../domain/notifications/notificationTypes';
 import { getAndroidChannel } from './androidChannels';
 import { DEFAULT_PRESS_ID, getNotificationData } from './notifeeEvents';
 
 const SMALL_ICON = 'ic_notification';
+/** For a timer with no end. An update that has no timeout might keep the previous one. */
+const MAX_ONGOING_TIMEOUT_MS = 14 * MS_PER_DAY;
 
 /** Notifee parses a title and a body as HTML on Android. */
 function toHtml(text: string): string {
@@ -22,7 +25,12 @@ function toButtons(actions: TimerAction[]): NotificationAndroid['actions'] {
   return actions.map(id => ({ title: TIMER_ACTION_LABELS[id], pressAction: { id } }));
 }
 
-function getOptionsByKind(notification: AppNotification): NotificationAndroid {
+/** The system removes the notification even if no JS runs at `endsAtMs`. Notifee refuses a 0. */
+function getOngoingTimeoutMs(endsAtMs: number | null, nowMs: number): number {
+  return endsAtMs === null ? MAX_ONGOING_TIMEOUT_MS : Math.max(endsAtMs - nowMs, 1);
+}
+
+function getOptionsByKind(notification: AppNotification, nowMs: number): NotificationAndroid {
   switch (notification.kind) {
     case 'reminder':
       return { category: AndroidCategory.REMINDER };
@@ -39,6 +47,7 @@ function getOptionsByKind(notification: AppNotification): NotificationAndroid {
         ongoing: true,
         autoCancel: false,
         onlyAlertOnce: true,
+        timeoutAfter: getOngoingTimeoutMs(notification.endsAtMs, nowMs),
         actions: toButtons(TIMER_ACTIONS[notification.state]),
         ...(notification.chronometer && {
           showChronometer: true,
@@ -49,7 +58,7 @@ function getOptionsByKind(notification: AppNotification): NotificationAndroid {
   }
 }
 
-export function toAndroidNotification(notification: AppNotification): Notification {
+export function toAndroidNotification(notification: AppNotification, nowMs: number): Notification {
   const { id: channelId, importance, sound, vibrationPattern } = getAndroidChannel(notification);
   return {
     id: notification.id,
@@ -65,7 +74,7 @@ export function toAndroidNotification(notification: AppNotification): Notificati
       sound,
       vibrationPattern,
       defaults: [AndroidDefaults.LIGHTS],
-      ...getOptionsByKind(notification),
+      ...getOptionsByKind(notification, nowMs),
     },
   };
 }

@@ -1,6 +1,7 @@
 import { AlarmType, AuthorizationStatus, RepeatFrequency } from '@notifee/react-native';
 import { Linking } from 'react-native';
 
+import { createFakeClock } from '../../../dev/fakes/createFakeClock';
 import {
   buildOngoing,
   buildReminderTrigger,
@@ -8,6 +9,7 @@ import {
 } from '../../../test/notifications/buildNotifications';
 import { nativeNotifee } from '../../../test/notifications/nativeNotifee';
 import { testOnAndroid, testOnIos } from '../../../test/notifications/platformTests';
+import { MS_PER_DAY } from '../../domain/dates';
 import type { Trigger } from '../../domain/notifications/notificationTypes';
 import { createNotifier } from './createNotifier';
 
@@ -17,10 +19,13 @@ jest.mock('@notifee/react-native', () => {
 });
 
 const NOW_MS = Date.UTC(2027, 0, 11, 9);
+/** Notifee's internal `NotificationType` values. */
+const NATIVE_TYPES = { displayed: 1, trigger: 2 };
+const clock = createFakeClock('UTC');
 
 /** Returns the arguments that reached the native module. */
 async function schedule(trigger: Trigger) {
-  await createNotifier().schedule(trigger);
+  await createNotifier(clock).schedule(trigger);
   const [notification, options] = nativeNotifee.createTriggerNotification.mock.lastCall ?? [];
   return { notification, options, channel: nativeNotifee.createChannel.mock.lastCall?.[0] };
 }
@@ -39,31 +44,37 @@ describe('permission', () => {
   ])('status %d is %s', async (authorizationStatus, permission) => {
     const settings = { authorizationStatus, android: { alarm: 1 } };
     nativeNotifee.getNotificationSettings.mockResolvedValueOnce(settings);
-    expect(await createNotifier().getPermission()).toEqual({ permission, canScheduleExact: true });
+    expect(await createNotifier(clock).getPermission()).toEqual({
+      permission,
+      canScheduleExact: true,
+    });
   });
 
   testOnAndroid('missing exact-alarm access is reported', async () => {
     const settings = { authorizationStatus: 1, android: { alarm: 0 } };
     nativeNotifee.getNotificationSettings.mockResolvedValueOnce(settings);
-    expect(await createNotifier().getPermission()).toMatchObject({ canScheduleExact: false });
+    expect(await createNotifier(clock).getPermission()).toMatchObject({ canScheduleExact: false });
   });
 
   test('a refused prompt resolves', async () => {
     const settings = { authorizationStatus: 0, android: { alarm: 1 } };
     nativeNotifee.requestPermission.mockResolvedValueOnce(settings);
-    await expect(createNotifier().requestPermission()).resolves.toBeUndefined();
+    await expect(createNotifier(clock).requestPermission()).resolves.toBeUndefined();
     expect(nativeNotifee.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  testOnAndroid('each settings page opens its own system screen', async () => {
-    await createNotifier().openSettings('exactAlarms');
+  testOnAndroid('the exactAlarms page opens the alarm settings', async () => {
+    await createNotifier(clock).openSettings('exactAlarms');
     expect(nativeNotifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(1);
-    await createNotifier().openSettings('notifications');
+  });
+
+  testOnAndroid('the notifications page opens the notification settings', async () => {
+    await createNotifier(clock).openSettings('notifications');
     expect(nativeNotifee.openNotificationSettings).toHaveBeenCalledTimes(1);
   });
 
   testOnIos('the settings open through Linking', async () => {
-    await createNotifier().openSettings('notifications');
+    await createNotifier(clock).openSettings('notifications');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 });
@@ -75,7 +86,7 @@ describe('scheduling', () => {
   });
 
   test('a weekly reminder repeats weekly', async () => {
-    await createNotifier().scheduleWeekly(buildReminderTrigger({ repeatsWeekly: true }));
+    await createNotifier(clock).scheduleWeekly(buildReminderTrigger({ repeatsWeekly: true }));
     expect(nativeNotifee.createTriggerNotification).toHaveBeenCalledWith(
       expect.objectContaining({ id: 'reminder-1', data: { taskId: 'guitar' } }),
       expect.objectContaining({ repeatFrequency: RepeatFrequency.WEEKLY }),
@@ -91,9 +102,12 @@ describe('scheduling', () => {
     await expect(schedule(buildTimerTrigger())).rejects.toThrow('alarm limit');
   });
 
-  test('the pending and the displayed ids are listed', async () => {
-    expect(await createNotifier().getPendingIds()).toEqual(['reminder-1']);
-    expect(await createNotifier().getDisplayedIds()).toEqual(['alert-1']);
+  test('the pending ids are listed', async () => {
+    expect(await createNotifier(clock).getPendingIds()).toEqual(['reminder-1']);
+  });
+
+  test('the displayed ids are listed', async () => {
+    expect(await createNotifier(clock).getDisplayedIds()).toEqual(['alert-1']);
   });
 });
 
@@ -128,7 +142,7 @@ describe('on Android', () => {
   });
 
   testOnAndroid('a channel is created again only after a failure', async () => {
-    const notifier = createNotifier();
+    const notifier = createNotifier(clock);
     nativeNotifee.createChannel.mockRejectedValueOnce(new Error('channel failed'));
     await expect(notifier.schedule(buildTimerTrigger())).rejects.toThrow('channel failed');
     await notifier.schedule(buildTimerTrigger());
@@ -141,23 +155,51 @@ describe('on Android', () => {
     expect(notification).toMatchObject({ title: '&lt;b&gt;R&amp;B', body: '&lt;i&gt;' });
   });
 
-  testOnAndroid('the ongoing notification stays, and its buttons do not open the app', async () => {
-    await createNotifier().showOngoing(buildOngoing());
-    const android = nativeNotifee.displayNotification.mock.lastCall?.[0].android;
-    expect(android).toMatchObject({ ongoing: true, autoCancel: false, showChronometer: true });
+  async function showOngoing(overrides?: Parameters<typeof buildOngoing>[0]) {
+    await createNotifier(clock).showOngoing(buildOngoing(overrides));
+    return nativeNotifee.displayNotification.mock.lastCall?.[0].android;
+  }
+
+  testOnAndroid('the ongoing notification persists after a tap', async () => {
+    expect(await showOngoing()).toMatchObject({ ongoing: true, autoCancel: false });
+  });
+
+  testOnAndroid('the ongoing notification has a chronometer', async () => {
+    expect(await showOngoing()).toMatchObject({
+      showChronometer: true,
+      timestamp: NOW_MS + 20_000,
+    });
+  });
+
+  testOnAndroid('the ongoing notification times out at the last round’s end', async () => {
+    expect(await showOngoing({ endsAtMs: NOW_MS + 80_000 })).toMatchObject({
+      timeoutAfter: 80_000,
+    });
+  });
+
+  testOnAndroid('a paused timer’s notification replaces that timeout with 14 days', async () => {
+    expect(await showOngoing({ endsAtMs: null })).toMatchObject({ timeoutAfter: 14 * MS_PER_DAY });
+  });
+
+  testOnAndroid('the ongoing notification’s buttons do not open the app', async () => {
+    const android = await showOngoing();
     expect(android?.actions).toEqual([
       { title: 'Pause', pressAction: { id: 'pause' } },
       { title: 'Stop', pressAction: { id: 'stop' } },
     ]);
   });
 
-  testOnAndroid('cancel affects triggers only, and dismiss displayed ones only', async () => {
-    const [DISPLAYED, TRIGGER] = [1, 2];
-    await createNotifier().cancel(['alert-1']);
-    await createNotifier().dismiss(['alert-2']);
+  testOnAndroid('cancel affects triggers only', async () => {
+    await createNotifier(clock).cancel(['alert-1']);
     expect(nativeNotifee.cancelAllNotificationsWithIds.mock.calls).toEqual([
-      [['alert-1'], TRIGGER, null],
-      [['alert-2'], DISPLAYED, undefined],
+      [['alert-1'], NATIVE_TYPES.trigger, null],
+    ]);
+  });
+
+  testOnAndroid('dismiss affects displayed notifications only', async () => {
+    await createNotifier(clock).dismiss(['alert-1']);
+    expect(nativeNotifee.cancelAllNotificationsWithIds.mock.calls).toEqual([
+      [['alert-1'], NATIVE_TYPES.displayed, undefined],
     ]);
   });
 });
@@ -189,7 +231,7 @@ describe('on iOS', () => {
   });
 
   testOnIos('the paused notification’s category has Resume and Stop', async () => {
-    await createNotifier().showOngoing(buildOngoing({ state: 'paused', chronometer: null }));
+    await createNotifier(clock).showOngoing(buildOngoing({ state: 'paused', chronometer: null }));
     expect(nativeNotifee.setNotificationCategories).toHaveBeenCalledWith(
       expect.arrayContaining([
         {
@@ -203,10 +245,13 @@ describe('on iOS', () => {
     );
   });
 
-  testOnIos('cancel affects triggers only, and dismiss displayed ones only', async () => {
-    await createNotifier().cancel(['alert-1']);
-    await createNotifier().dismiss(['alert-2']);
+  testOnIos('cancel affects triggers only', async () => {
+    await createNotifier(clock).cancel(['alert-1']);
     expect(nativeNotifee.cancelTriggerNotificationsWithIds.mock.calls).toEqual([[['alert-1']]]);
+  });
+
+  testOnIos('dismiss affects displayed notifications only', async () => {
+    await createNotifier(clock).dismiss(['alert-2']);
     expect(nativeNotifee.cancelDisplayedNotificationsWithIds.mock.calls).toEqual([[['alert-2']]]);
   });
 });

@@ -14,6 +14,7 @@ import type {
   Trigger,
 } from '../../domain/notifications/notificationTypes';
 import { getDeliveryMs, NOTIFIER_PROFILES } from '../../domain/notifications/notifierProfiles';
+import type { Clock } from '../../services/Clock';
 import type { Notifier, NotifierEvent, NotifierListener } from '../../services/Notifier';
 import { getAndroidChannel } from './androidChannels';
 import { toAndroidNotification } from './androidNotifications';
@@ -41,7 +42,7 @@ function getAlarmType({ kind, isExact }: Trigger): AlarmType {
 }
 
 /** Call it once, as the entry point loads: a headless task needs its handler before it runs. */
-export function createNotifier(): Notifier {
+export function createNotifier(clock: Clock): Notifier {
   const isAndroid = Platform.OS === 'android';
   const profile = NOTIFIER_PROFILES[isAndroid ? 'android' : 'ios'];
   const createdChannelIds = new Set<string>();
@@ -55,7 +56,7 @@ export function createNotifier(): Notifier {
       if (!createdChannelIds.has(channel.id)) {
         createdChannelIds.add(await notifee.createChannel(channel));
       }
-      return toAndroidNotification(notification);
+      return toAndroidNotification(notification, clock.getNowMs());
     }
     if (!hasCategories) {
       await notifee.setNotificationCategories(IOS_CATEGORIES);

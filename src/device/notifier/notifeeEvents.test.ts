@@ -1,6 +1,7 @@
 import type { Event } from '@notifee/react-native';
 import notifee, { EventType } from '@notifee/react-native';
 
+import { createFakeClock } from '../../../dev/fakes/createFakeClock';
 import { nativeNotifee } from '../../../test/notifications/nativeNotifee';
 import { testOnAndroid } from '../../../test/notifications/platformTests';
 import { ONGOING_NOTIFICATION_ID } from '../../domain/notifications/notificationIds';
@@ -24,7 +25,7 @@ async function createListeningNotifier() {
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
   const onForegroundEvent = jest.spyOn(notifee, 'onForegroundEvent');
   const listener = jest.fn<Promise<void>, [NotifierEvent]>(() => Promise.resolve());
-  const removeListener = createNotifier().onAction(listener);
+  const removeListener = createNotifier(createFakeClock('UTC')).onAction(listener);
   await jest.advanceTimersByTimeAsync(0);
   return {
     listener,

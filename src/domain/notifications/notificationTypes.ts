@@ -47,6 +47,8 @@ export interface OngoingNotification extends NotificationContent {
   state: 'running' | 'paused';
   /** Android's live clock, which counts up from or down to `baseMs`. */
   chronometer: { direction: 'up' | 'down'; baseMs: number } | null;
+  /** The end of the last round, at which Android removes it. Null if paused or a plain timer. */
+  endsAtMs: number | null;
 }
 
 export type AppNotification = Trigger | OngoingNotification;

@@ -84,9 +84,12 @@ function limitReminders(reminders: ReminderTrigger[], maxCount: number): Reminde
 
 function listOverdueIds({ data, now, is24Hour, access }: PlanInput): string[] {
   const { session, settings } = data;
-  const earlier = createNow(now.nowMs - MAX_DELIVERY_DELAY_MS, now.timeZone);
-  const reminders = listReminders(data, earlier, { is24Hour, isExact: access.canScheduleExact });
-  const alerts = listTimerAlerts(session, settings, earlier.nowMs);
+  const windowStart = createNow(now.nowMs - MAX_DELIVERY_DELAY_MS, now.timeZone);
+  const reminders = listReminders(data, windowStart, {
+    is24Hour,
+    isExact: access.canScheduleExact,
+  });
+  const alerts = listTimerAlerts(session, settings, windowStart.nowMs);
   return [
     ...reminders.filter(({ fireAtMs }) => fireAtMs <= now.nowMs).map(({ id }) => id),
     ...alerts.filter(({ atMs }) => atMs <= now.nowMs).map(({ id }) => id),

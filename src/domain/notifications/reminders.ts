@@ -31,8 +31,8 @@ const getCachedReminders = memoizeByIdentity((skipPeriods: SkipPeriod[]) =>
   ),
 );
 
-/** Returns a test of whether a task has an event or an unsaved session on `day`. */
-function createDoneTest({ eventsByMonth, session }: AppData, day: number) {
+/** The predicate is true for a task that has an event or an unsaved session on `day`. */
+function createDonePredicate({ eventsByMonth, session }: AppData, day: number) {
   const date = fromDayNumber(day);
   const monthSummary = getMonthSummary(eventsByMonth, getMonthKey(date));
   const dayOfMonth = getDayOfMonth(date);
@@ -50,9 +50,9 @@ export function listReminders(
   const currentDay = toDayNumber(today);
   const previousOffsetMin = getUtcOffsetMin(nowMs - MS_PER_DAY, timeZone);
   // After westward travel, an event can be dated tomorrow.
-  const doneTests = [currentDay, currentDay + 1].map(day => ({
+  const donePredicates = [currentDay, currentDay + 1].map(day => ({
     day,
-    isDone: createDoneTest(data, day),
+    isDone: createDonePredicate(data, day),
   }));
 
   return listReminderTasks(data).flatMap(task => {
@@ -65,7 +65,7 @@ export function listReminders(
       is24Hour: options.is24Hour,
       isExact: options.isExact,
       firstDay,
-      doneDays: doneTests.filter(({ isDone }) => isDone(task)).map(({ day }) => day),
+      doneDays: donePredicates.filter(({ isDone }) => isDone(task)).map(({ day }) => day),
       previousOffsetMin,
     };
     return getCachedReminders(data.skipPeriods)(task)(JSON.stringify(context));

@@ -1,9 +1,9 @@
 import { SECONDS_PER_MINUTE } from '../dates';
 import { formatClock, formatDuration } from '../format';
 import type { IntervalPhase } from '../intervals';
-import { getRoundName } from '../intervals';
+import { getRoundName, getTimelineLengthSec } from '../intervals';
 import type { IntervalConfig, TimerSession } from '../schemas';
-import { getElapsedSec, getInstantAtPosition, getIntervalPosition } from '../timer';
+import { getElapsedSec, getInstantAtPosition, getIntervalPosition, hasReachedEnd } from '../timer';
 import { ONGOING_NOTIFICATION_ID } from './notificationIds';
 import type { OngoingNotification, TimerTrigger } from './notificationTypes';
 import type { TimerAlert } from './timerAlerts';
@@ -66,7 +66,7 @@ function formatOngoingBody(session: TimerSession, phase: IntervalPhase | null, n
 }
 
 /**
- * Null for a finished session. Without `canScheduleExact` nothing refreshes the notification at a
+ * Null once the session has ended. Without `canScheduleExact` nothing refreshes the notification at a
  * phase end, so its clock counts up: a countdown would run below zero.
  */
 export function createOngoingNotification(
@@ -74,7 +74,7 @@ export function createOngoingNotification(
   nowMs: number,
   canScheduleExact: boolean,
 ): OngoingNotification | null {
-  if (session.state === 'finished') {
+  if (session.state === 'finished' || hasReachedEnd(session, nowMs)) {
     return null;
   }
   const phase = getIntervalPosition(session, nowMs)?.phase ?? null;
@@ -88,5 +88,7 @@ export function createOngoingNotification(
     sessionId: session.id,
     state: session.state,
     chronometer: baseMs === null ? null : { direction: countsDown ? 'down' : 'up', baseMs },
+    endsAtMs:
+      session.interval && getInstantAtPosition(session, getTimelineLengthSec(session.interval)),
   };
 }
