@@ -23,14 +23,6 @@ export function hasDay(mask: DayMask, dayOfMonth: number): boolean {
   return (mask & toDayMask(dayOfMonth)) !== 0;
 }
 
-export function countDays(mask: DayMask): number {
-  let dayCount = 0;
-  for (let remainingDays = mask; remainingDays !== 0; remainingDays >>>= 1) {
-    dayCount += remainingDays & 1;
-  }
-  return dayCount;
-}
-
 const ALL_DAYS: DayMask = 0x7fffffff;
 
 function getFirstDaysMask(dayCount: number): DayMask {

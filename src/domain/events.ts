@@ -52,6 +52,14 @@ export function countEvents(eventsByMonth: EventsByMonth): number {
   return Object.values(eventsByMonth).reduce((count, events) => count + events.length, 0);
 }
 
+/** Null without events. */
+export function getEventDateRange(eventsByMonth: EventsByMonth) {
+  const months = listEventMonths(eventsByMonth);
+  const [firstEvent] = getMonthEvents(eventsByMonth, months[0] ?? '');
+  const [lastEvent] = getMonthEvents(eventsByMonth, months[months.length - 1] ?? '').slice(-1);
+  return firstEvent && lastEvent ? { fromDate: firstEvent.date, toDate: lastEvent.date } : null;
+}
+
 /** The caller guarantees that no id in `newEvents` is already present. */
 export function insertEvents(
   eventsByMonth: EventsByMonth,

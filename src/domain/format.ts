@@ -42,17 +42,21 @@ export function formatDate(date: LocalDate, pattern: DatePattern): string {
   return moment.utc(toDayNumber(date) * MS_PER_DAY).format(DATE_PATTERNS[pattern]);
 }
 
+function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 /** "Thu 14 Jan", or "Thu 14 Jan 2021" for a date outside the year of `today`. */
 export function formatDiaryDate(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'shortWeekdayDayMonth' : 'long');
+  return formatDate(date, isSameYear(date, today) ? 'shortWeekdayDayMonth' : 'long');
 }
 
 /** "Thu 14 Jan", "14 Jan – 20 Jan", with years unless both dates are in the year of `today`. */
 export function formatDateRange(fromDate: LocalDate, toDate: LocalDate, today: LocalDate): string {
-  const isCurrentYear = [fromDate, toDate].every(date => date.startsWith(today.slice(0, 4)));
   if (fromDate === toDate) {
-    return formatDate(fromDate, isCurrentYear ? 'shortWeekdayDayMonth' : 'long');
+    return formatDiaryDate(fromDate, today);
   }
+  const isCurrentYear = isSameYear(fromDate, today) && isSameYear(toDate, today);
   const pattern = isCurrentYear ? 'shortDayMonth' : 'short';
   return `${formatDate(fromDate, pattern)} – ${formatDate(toDate, pattern)}`;
 }

@@ -1,10 +1,8 @@
-import { buildAppData, buildEvent, buildTask, TODAY } from '../../test/builders';
+import { buildEvent, TODAY } from '../../test/builders';
 import { insertEvents } from './events';
 import type { PracticeEvent } from './schemas';
 import type { StatisticsQuery } from './statistics';
-import { calculateStatistics, findHistoryTask, listHistoryTasks } from './statistics';
-
-const DELETION = { archived: true, deletedAt: '2027-01-11T09:00:00.000Z' };
+import { calculateStatistics } from './statistics';
 
 function getStatistics(events: PracticeEvent[], query: Partial<StatisticsQuery>) {
   return calculateStatistics(insertEvents({}, events), {
@@ -47,33 +45,4 @@ describe('calculateStatistics', () => {
   test('all time spans a week when the first event is today', () => {
     expect(getStatistics([buildEvent()], {}).chart.points).toHaveLength(7);
   });
-});
-
-describe('listHistoryTasks', () => {
-  test('a deleted task is listed under the name stored on its events', () => {
-    const tasks = [buildTask({ id: 'guitar', name: 'Renamed', ...DELETION })];
-
-    expect(listHistoryTasks(buildAppData({ tasks, events: [buildEvent()] }))).toMatchObject([
-      { id: 'guitar', name: 'Guitar', isDeleted: true },
-    ]);
-  });
-
-  test('a renamed task is listed under its current name', () => {
-    const tasks = [buildTask({ id: 'guitar', name: 'Renamed' })];
-
-    expect(listHistoryTasks(buildAppData({ tasks, events: [buildEvent()] }))).toMatchObject([
-      { name: 'Renamed', isDeleted: false },
-    ]);
-  });
-
-  test('a deleted task without events is not listed', () => {
-    expect(listHistoryTasks(buildAppData({ tasks: [buildTask(DELETION)] }))).toEqual([]);
-  });
-});
-
-test.each([
-  ['has no record', 'run'],
-  ['is deleted', 'guitar'],
-])('findHistoryTask returns null for a task without events that %s', (_, taskId) => {
-  expect(findHistoryTask(buildAppData({ tasks: [buildTask(DELETION)] }), taskId)).toBeNull();
 });

@@ -4,7 +4,7 @@ import { ALL_WEEKDAYS } from '../../src/domain/dates';
 import type { Task } from '../../src/domain/schemas';
 import { buildEvent, buildTask } from '../builders';
 import { openTab, pickDateTime, pressButton, pressControl, typeText } from '../interactions';
-import { listSavedEvents } from '../timer/timerInteractions';
+import { listSavedEvents } from '../listSavedEvents';
 import { renderCalendar, selectDay } from './diaryInteractions';
 
 const GUITAR = buildTask({ startTime: '18:00' });

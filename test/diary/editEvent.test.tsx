@@ -4,8 +4,8 @@ import { BackHandler } from 'react-native';
 import type { Task } from '../../src/domain/schemas';
 import { buildEvent, buildTask } from '../builders';
 import { openTab, pressButton, pressControl, typeText } from '../interactions';
+import { listSavedEvents } from '../listSavedEvents';
 import { renderApp } from '../renderApp';
-import { listSavedEvents } from '../timer/timerInteractions';
 import { renderCalendar } from './diaryInteractions';
 
 const EVENT = buildEvent({ repetitions: 10, note: 'Slow bridge' });

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { listAllEvents } from '../../src/domain/events';
 import {
   buildEvent,
   buildSchedule,
@@ -11,6 +10,7 @@ import {
   WEDNESDAY,
 } from '../builders';
 import { pickDateTime, pressButton, pressControl, typeText } from '../interactions';
+import { listSavedEvents } from '../listSavedEvents';
 import {
   beginNewTask,
   findTaskNamed,
@@ -217,8 +217,6 @@ describe('deleting', () => {
     await pressButton('Delete');
     await app.restart();
 
-    expect(listAllEvents(app.getState().data.eventsByMonth)).toMatchObject([
-      { taskName: 'Guitar' },
-    ]);
+    expect(listSavedEvents(app)).toMatchObject([{ taskName: 'Guitar' }]);
   });
 });

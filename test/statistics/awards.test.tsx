@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildEvent, buildTask } from '../builders';
 import { openTab, pressButton, pressControl } from '../interactions';
 import { renderApp } from '../renderApp';
-import { renderStatistics } from './statisticsActions';
+import { renderStatistics } from './statisticsInteractions';
 
 const TOAST_DURATION_SEC = 4;
 
@@ -22,7 +22,7 @@ async function tickGuitar(plannedMinutes = 30) {
 }
 
 describe('the award toast', () => {
-  test('acceptance check 3: the first tick shows the "First practice" toast', async () => {
+  test('names "First practice" after the first tick', async () => {
     await tickGuitar();
 
     expect(screen.getByRole('status', { name: /^Award earned/ })).toHaveTextContent(

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildEvent, buildTask } from '../builders';
 import { pressButton } from '../interactions';
-import { pickOption, renderStatistics } from './statisticsActions';
+import { pickOption, renderStatistics } from './statisticsInteractions';
 
 const GUITAR_AND_RUN = {
   tasks: [buildTask(), buildTask({ name: 'Run' })],

@@ -58,7 +58,7 @@ describe('after a missed Wednesday', () => {
   test('an entry added for it joins the streak again', async () => {
     const phone = await createPhone();
 
-    phone.getState().addManualEvent('late-entry', 'guitar', buildEvent({ date: '2027-01-06' }));
+    phone.getState().toggleTick('guitar', '2027-01-06');
 
     expect(getStreaks(phone)).toMatchObject({ currentStreak: 2, missedDayCount: 0 });
   });

@@ -5,7 +5,7 @@ import { DIARY_PAGE_SIZE } from '../../src/domain/taskHistory';
 import type { AppDataOverrides } from '../builders';
 import { buildEvent, buildSchedule, buildTask, TODAY, TUESDAY } from '../builders';
 import { pressButton } from '../interactions';
-import { renderStatistics } from './statisticsActions';
+import { renderStatistics } from './statisticsInteractions';
 
 /** Three of the four planned days are kept; 2026-12-30 is missed. */
 const HISTORY = {

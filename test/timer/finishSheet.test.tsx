@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildIntervalTask, buildTask } from '../builders';
 import { openTab, pressButton, typeText } from '../interactions';
-import type { TestApp } from '../renderApp';
+import { listSavedEvents } from '../listSavedEvents';
 import {
   discardPractice,
   getDurationInputValues,
-  listSavedEvents,
+  pressNotificationAction,
   queryMountedDial,
   renderFinishSheet,
   renderRunningTimer,
@@ -14,14 +14,7 @@ import {
 
 const GUITAR = buildTask();
 
-async function stopFromNotification({ services: { notifier } }: TestApp): Promise<void> {
-  const [ongoing] = notifier
-    .listDisplayed()
-    .filter(({ notification }) => notification.kind === 'ongoing');
-  await act(() => notifier.pressAction(ongoing?.notification.id ?? '', 'stop'));
-}
-
-test('acceptance check 7: Save stores the repetitions and the note', async () => {
+test('Save stores the repetitions and the note, also after a restart', async () => {
   const app = await renderFinishSheet(GUITAR, 600);
   await typeText('Repetitions', '25');
   await typeText('Note', 'Chorus clean');
@@ -94,7 +87,7 @@ describe('a session under 5 seconds', () => {
   });
 
   test('closes the timer when it is stopped from the notification', async () => {
-    await stopFromNotification(await renderRunningTimer(GUITAR));
+    await pressNotificationAction(await renderRunningTimer(GUITAR), 'stop');
     expect(queryMountedDial()).toBeNull();
   });
 });
@@ -114,7 +107,7 @@ describe('across midnight', () => {
     const app = await renderRunningTimer(GUITAR, LATE_MONDAY);
     await act(() => app.phone.setForeground(false));
     await act(() => app.phone.jumpClock(480));
-    await stopFromNotification(app);
+    await pressNotificationAction(app, 'stop');
     await app.spendInBackground(8 * 3600);
     await pressButton('Save');
     expect(listSavedEvents(app)).toMatchObject([{ date: '2027-01-11', durationSec: 480 }]);

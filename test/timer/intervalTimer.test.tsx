@@ -3,11 +3,12 @@ import { AccessibilityInfo, StatusBar } from 'react-native';
 
 import { buildIntervalTask } from '../builders';
 import { pressButton } from '../interactions';
+import { listSavedEvents } from '../listSavedEvents';
 import {
   getDial,
   getDurationInputValues,
   listPlayedSounds,
-  listSavedEvents,
+  pressNotificationAction,
   renderRunningTimer,
 } from './timerInteractions';
 
@@ -25,6 +26,18 @@ test('acceptance check 5: 20/10 × 3 sounds at each phase end and opens the Fini
     ['finish', 80],
   ]);
   expect(getDurationInputValues()).toEqual(['0', '1', '20']);
+});
+
+test('acceptance check 6: after Pause in the notification, the timer is paused and no alert fires', async () => {
+  const app = await renderRunningTimer(TABATA);
+  await app.run(() => app.phone.setForeground(false));
+  await act(() => app.phone.jumpClock(10));
+  await pressNotificationAction(app, 'pause');
+  await app.spendInBackground(120);
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+  expect(getDial()).toHaveTextContent(/^0:10/);
+  expect(app.services.notifier.deliveries).toEqual([]);
+  expect(app.services.alertPlayer.playedSounds).toEqual([]);
 });
 
 test.each([

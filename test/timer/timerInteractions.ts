@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { listAllEvents } from '../../src/domain/events';
+import { ONGOING_NOTIFICATION_ID } from '../../src/domain/notifications/notificationIds';
 import type { Task } from '../../src/domain/schemas';
 import type { TestPhoneOptions } from '../createTestPhone';
 import { pressButton } from '../interactions';
@@ -28,6 +28,15 @@ export async function discardPractice(): Promise<void> {
   await pressButton('Discard');
 }
 
+/** Presses a button of the running timer's ongoing notification. */
+export async function pressNotificationAction(
+  app: TestApp,
+  action: 'pause' | 'stop',
+): Promise<void> {
+  const { notifier } = app.services;
+  await act(() => notifier.pressAction(ONGOING_NOTIFICATION_ID, action));
+}
+
 export function getDial() {
   return screen.getByRole('timer');
 }
@@ -42,10 +51,6 @@ export function getDurationInputValues(): unknown[] {
   return ['Hours', 'Minutes', 'Seconds'].map(
     label => screen.getByLabelText(label).props.value as unknown,
   );
-}
-
-export function listSavedEvents(app: TestApp) {
-  return listAllEvents(app.getState().data.eventsByMonth);
 }
 
 /** The sounds that the app played, each with its offset from `startMs` in seconds. */

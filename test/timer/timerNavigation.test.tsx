@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildIntervalTask, buildTask, FRIDAY } from '../builders';
 import { pressButton } from '../interactions';
+import { listSavedEvents } from '../listSavedEvents';
 import { renderApp } from '../renderApp';
 import {
   discardPractice,
   getDial,
   getDurationInputValues,
-  listSavedEvents,
   renderRunningTimer,
 } from './timerInteractions';
 

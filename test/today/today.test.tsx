@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { listAllEvents } from '../../src/domain/events';
 import { buildEvent, buildTask, FRIDAY, MONDAY, TUESDAY } from '../builders';
 import { openTab, pressButton, pressControl } from '../interactions';
-import type { TestApp } from '../renderApp';
+import { listSavedEvents } from '../listSavedEvents';
 import { renderApp } from '../renderApp';
 
 const GUITAR = buildTask();
 const SPANISH = buildTask({ name: 'Spanish', weekdays: [MONDAY, TUESDAY] });
 
-function getEvents(app: TestApp) {
-  return listAllEvents(app.getState().data.eventsByMonth);
-}
-
-function getTickLabels() {
+function listTickLabels() {
   return screen.getAllByRole('checkbox').map(checkbox => String(checkbox.props.accessibilityLabel));
 }
 
@@ -43,7 +38,7 @@ describe('the list', () => {
 
     await renderApp({ data: { tasks } });
 
-    expect(getTickLabels()).toEqual(['Stretch done', 'Run done', 'Chess done', 'Yoga done']);
+    expect(listTickLabels()).toEqual(['Stretch done', 'Run done', 'Chess done', 'Yoga done']);
   });
 
   test('a rest day shows the empty state and the next planned day', async () => {
@@ -76,7 +71,7 @@ describe('ticking', () => {
 
     await pressControl('checkbox', 'Guitar done');
 
-    expect(getEvents(app)).toMatchObject([
+    expect(listSavedEvents(app)).toMatchObject([
       { durationSec: 1800, source: 'manual', completed: true },
     ]);
     expect(screen.getByText('1/1', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -89,7 +84,7 @@ describe('ticking', () => {
     await pressControl('checkbox', 'Guitar done');
     await pressControl('checkbox', 'Guitar done');
 
-    expect(getEvents(app)).toEqual([]);
+    expect(listSavedEvents(app)).toEqual([]);
     expect(screen.getByRole('checkbox', { name: 'Guitar done' })).not.toBeChecked();
   });
 
@@ -100,7 +95,7 @@ describe('ticking', () => {
     await pressControl('checkbox', 'Guitar done');
     await pressButton('Undo');
 
-    expect(getEvents(app)).toEqual([event]);
+    expect(listSavedEvents(app)).toEqual([event]);
   });
 
   test('"Add note" after a tick opens that entry', async () => {
@@ -121,7 +116,7 @@ describe('ticking', () => {
     await pressControl('checkbox', 'Guitar done');
 
     expect(screen.getAllByRole('button', { name: '30 min at 09:00' })).toHaveLength(events.length);
-    expect(getEvents(app)).toEqual(events);
+    expect(listSavedEvents(app)).toEqual(events);
   });
 
   test('ticks on two tasks both survive the end of the process', async () => {
@@ -145,7 +140,7 @@ describe('midnight', () => {
       await app[passTime](120);
 
       expect(screen.getByRole('heading', { name: 'Tuesday' })).toBeVisible();
-      expect(getTickLabels()).toEqual(['Spanish done']);
+      expect(listTickLabels()).toEqual(['Spanish done']);
     });
 
     test('dates a tick Tuesday', async () => {
@@ -154,7 +149,7 @@ describe('midnight', () => {
       await app[passTime](120);
       await pressControl('checkbox', 'Spanish done');
 
-      expect(getEvents(app)).toMatchObject([{ date: '2027-01-12' }]);
+      expect(listSavedEvents(app)).toMatchObject([{ date: '2027-01-12' }]);
     });
   });
 
@@ -177,7 +172,7 @@ describe('the week strip', () => {
     await pressControl('radio', /^Monday 11 January/);
     await pressControl('checkbox', 'Spanish done');
 
-    expect(getEvents(app)).toMatchObject([{ date: '2027-01-11' }]);
+    expect(listSavedEvents(app)).toMatchObject([{ date: '2027-01-11' }]);
   });
 
   test('ticking a forgotten day brings back the streak', async () => {

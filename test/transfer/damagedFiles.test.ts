@@ -1,15 +1,16 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { deflateRawSync } from 'node:zlib';
 
 import fc from 'fast-check';
-import { Zip, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { MAX_IMPORT_BYTE_COUNT } from '../../src/domain/transfer/importLimits';
 import { buildEvent, buildTask } from '../builders';
 import { createTestPhone } from '../createTestPhone';
+import { readFixture } from './readFixture';
 import { buildSampleLoopZip } from './sampleFiles';
 import { commitImport, readFile } from './transferPhone';
 
@@ -22,12 +23,8 @@ const OWN_DATA = {
   events: [buildEvent({ taskName: 'Piano' })],
 };
 
-function readFixture(path: string): Uint8Array {
-  return new Uint8Array(readFileSync(join(__dirname, '../fixtures', path)));
-}
-
 /** `bytes` cut short, or with up to three ranges overwritten, removed or inserted. */
-function createMutations(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
+function createMutationArbitrary(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
   const offset = fc.noBias(fc.nat(bytes.length - 1));
   const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('0129-",\n')));
   const edit = fc.tuple(offset, fc.nat(2), fc.array(byte, { maxLength: 2 }));
@@ -45,14 +42,14 @@ function createMutations(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
   return fc.oneof({ arbitrary: edited, weight: 4 }, { arbitrary: truncated, weight: 1 });
 }
 
-it.each([
-  ['JSON', readFixture('format-1/export.json')],
-  ['CSV', readFixture('simple-time-tracker.csv')],
+test.each([
+  ['JSON', strToU8(readFixture('format-1/export.json'))],
+  ['CSV', strToU8(readFixture('simple-time-tracker.csv'))],
   ['zip', buildSampleLoopZip()],
 ])('a mutated %s file is imported, or refused with a cause and no change', async (_kind, bytes) => {
   const statuses = new Set<string>();
   await fc.assert(
-    fc.asyncProperty(createMutations(bytes), async mutatedBytes => {
+    fc.asyncProperty(createMutationArbitrary(bytes), async mutatedBytes => {
       const phone = await createTestPhone({ data: OWN_DATA });
       const dataBefore = phone.getState().data;
       await readFile(phone, mutatedBytes);
@@ -73,7 +70,7 @@ it.each([
 });
 
 describe('an oversized file', () => {
-  it.each([
+  test.each([
     ['is not copied when its size is reported', MAX_IMPORT_BYTE_COUNT + 1, 0],
     ['is not read when its size is unknown until it is copied', null, 1],
   ])('%s', async (_title, reportedByteCount, expectedCopyCount) => {
@@ -139,7 +136,7 @@ describe('inspect-import, with a heap of 128 MB', () => {
     return { status, stdout, stderr, peakKb: Number(/peakKb=(\d+)/.exec(stderr)?.[1]) };
   }
 
-  it('prints the figures of a valid file', () => {
+  test('prints the figures of a valid file', () => {
     writeFileSync(path, readFixture('format-1/export.json'));
     expect(JSON.parse(runInspectImport().stdout)).toEqual({
       taskCount: 2,
@@ -154,7 +151,7 @@ describe('inspect-import, with a heap of 128 MB', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['a file of 1 GB', () => truncateSync(path, 1024 * MEGABYTE), 'It is 1,024 MB'],
     [
       'a zip bomb',

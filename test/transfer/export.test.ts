@@ -7,6 +7,7 @@ import { AWARD_DEFINITIONS } from '../../src/domain/awards';
 import type { ExportFile } from '../../src/domain/transfer/exportFile';
 import { RECORDS_PER_BATCH } from '../../src/domain/transfer/progress';
 import { buildEvent, buildTask } from '../builders';
+import type { TestPhoneOptions } from '../createTestPhone';
 import { createTestPhone } from '../createTestPhone';
 import { exportText, getSharedBytes } from './transferPhone';
 
@@ -19,8 +20,8 @@ const DATA = {
   awards: [{ code: 'first_practice', earnedAt: '2027-01-11T08:30:00.000Z' }],
 };
 
-async function exportJson(data: Parameters<typeof createTestPhone>[0]): Promise<ExportFile> {
-  return JSON.parse(await exportText(await createTestPhone(data), 'json')) as ExportFile;
+async function exportJson(options: TestPhoneOptions): Promise<ExportFile> {
+  return JSON.parse(await exportText(await createTestPhone(options), 'json')) as ExportFile;
 }
 
 async function exportCsvRows(events: typeof DATA.events): Promise<string[][]> {
@@ -33,7 +34,7 @@ afterEach(() => {
 });
 
 describe('JSON export', () => {
-  it('holds format 1 with every collection', async () => {
+  test('holds format 1 with every collection', async () => {
     expect(await exportJson({ data: DATA })).toMatchObject({
       formatVersion: 1,
       exportedAt: '2027-01-11T09:00:00.000Z',
@@ -44,25 +45,25 @@ describe('JSON export', () => {
     });
   });
 
-  it('lists every award with its derived progress', async () => {
+  test('lists every award with its derived progress', async () => {
     const { awards } = await exportJson({ data: DATA });
     expect(awards).toHaveLength(AWARD_DEFINITIONS.length);
     expect(awards).toContainEqual({ ...DATA.awards[0], progress: 1 });
     expect(awards).toContainEqual({ code: 'repetitions_1000', earnedAt: null, progress: 25 });
   });
 
-  it('keeps every event of a history that is written in several chunks', async () => {
+  test('keeps every event of a history that is written in several chunks', async () => {
     const events = Array.from({ length: 2 * RECORDS_PER_BATCH + 1 }, () => buildEvent());
     expect((await exportJson({ data: { events } })).events).toEqual(events);
   });
 
-  it('records the time of the export', async () => {
+  test('records the time of the export', async () => {
     const phone = await createTestPhone({ data: DATA });
     await phone.getState().exportHistory('json');
     expect(phone.getState().data.settings.lastExportedAt).toBe('2027-01-11T09:00:00.000Z');
   });
 
-  it('treats a cancelled share as neither an export nor an error', async () => {
+  test('treats a cancelled share as neither an export nor an error', async () => {
     const phone = await createTestPhone({ data: DATA });
     phone.services.fileTransfer.shouldCancelShare = true;
     await phone.getState().exportHistory('json');
@@ -72,7 +73,7 @@ describe('JSON export', () => {
     });
   });
 
-  it('shares one file when it is started twice at once', async () => {
+  test('shares one file when it is started twice at once', async () => {
     const phone = await createTestPhone({ data: DATA });
     const { exportHistory } = phone.getState();
     await Promise.all([exportHistory('json'), exportHistory('json')]);
@@ -81,20 +82,20 @@ describe('JSON export', () => {
 });
 
 describe('CSV export', () => {
-  it('has one row for each event, in local time', async () => {
+  test('has one row for each event, in local time', async () => {
     expect(await exportCsvRows(DATA.events)).toEqual([
       ['Date', 'Start time', 'Task', 'Duration (seconds)', 'Repetitions', 'Note'],
       ['2027-01-11', '09:00', 'Guitar', '1800', '25', 'Chorus, "clean"\nnext: bridge'],
     ]);
   });
 
-  it('starts with a byte order mark', async () => {
+  test('starts with a byte order mark', async () => {
     const phone = await createTestPhone({ data: DATA });
     await phone.getState().exportHistory('csv');
     expect(Array.from(getSharedBytes(phone).subarray(0, 3))).toEqual([0xef, 0xbb, 0xbf]);
   });
 
-  it.each(['=1+1', '+44 scales', '- warm-up\n- scales', '@home'])(
+  test.each(['=1+1', '+44 scales', '- warm-up\n- scales', '@home'])(
     'keeps %j as text',
     async text => {
       const [, row] = await exportCsvRows([buildEvent({ taskName: text, note: text })]);
@@ -102,14 +103,14 @@ describe('CSV export', () => {
     },
   );
 
-  it('does not count as a backup', async () => {
+  test('does not count as a backup', async () => {
     const phone = await createTestPhone({ data: DATA });
     await phone.getState().exportHistory('csv');
     expect(phone.getState().data.settings.lastExportedAt).toBeNull();
   });
 });
 
-it.each([
+test.each([
   ['fa', 'json'],
   ['fa', 'csv'],
   ['es', 'json'],

@@ -9,20 +9,20 @@ const TASK = buildTask({ fromDate: '2027-01-04' });
 const EVENT = buildEvent({ id: 'first', date: '2027-01-04', note: 'Lección 第三章 🎸' });
 const FILE = buildExportFile({ tasks: [TASK], events: [EVENT] });
 
-const withEvent = (fields: object) => ({ ...FILE, events: [{ ...EVENT, ...fields }] });
-const withTask = (fields: object) => ({ ...FILE, tasks: [{ ...TASK, ...fields }] });
+const buildFileWithEvent = (fields: object) => ({ ...FILE, events: [{ ...EVENT, ...fields }] });
+const buildFileWithTask = (fields: object) => ({ ...FILE, tasks: [{ ...TASK, ...fields }] });
 
 describe('a refused file', () => {
   const revision = { fromDate: TODAY, weekdays: [1] };
   const reversedSkip = { id: 'skip', taskId: null, fromDate: TODAY, toDate: '2027-01-01' };
 
-  it.each<[string, object | string, string]>([
+  test.each<[string, object | string, string]>([
     ['only a version', { formatVersion: 1 }, '“schedules” is missing'],
     ['no version', { ...FILE, formatVersion: undefined }, '“formatVersion” is missing'],
     ['a newer version', { ...FILE, formatVersion: 2 }, 'newer version of Rondo (format 2)'],
     [
       'text as a duration',
-      withEvent({ durationSec: 'x' }),
+      buildFileWithEvent({ durationSec: 'x' }),
       'Entry 1 (“Guitar”): “durationSec” must be a number, but is “x”.',
     ],
     [
@@ -30,28 +30,32 @@ describe('a refused file', () => {
       { ...FILE, tasks: [buildIntervalTask({ rounds: 0 })] },
       'Task 1 (“Tabata”): “rounds” must be at least 1, but is 0.',
     ],
-    ['30 February', withEvent({ date: '2027-02-30' }), '“date” must be a real date'],
-    ['an ambiguous date', withEvent({ date: '2/3/2021' }), 'but is “2/3/2021”'],
+    ['30 February', buildFileWithEvent({ date: '2027-02-30' }), '“date” must be a real date'],
+    ['an ambiguous date', buildFileWithEvent({ date: '2/3/2021' }), 'but is “2/3/2021”'],
     [
       'a duplicate id',
       { ...FILE, events: [EVENT, EVENT] },
       'Entry 2 (“Guitar”): “id” “first” is used twice.',
     ],
     ['a null record', { ...FILE, tasks: [null] }, 'Task 1: it must be a record with fields'],
-    ['a huge id', withEvent({ id: 'x'.repeat(201) }), '“id” must be at most 200 characters long'],
+    [
+      'a huge id',
+      buildFileWithEvent({ id: 'x'.repeat(201) }),
+      '“id” must be at most 200 characters long',
+    ],
     [
       'a long note',
-      withEvent({ note: 'x'.repeat(2001) }),
+      buildFileWithEvent({ note: 'x'.repeat(2001) }),
       '“note” must be at most 2,000 characters long',
     ],
     [
       'intervals without times',
-      withTask({ mode: 'interval' }),
+      buildFileWithTask({ mode: 'interval' }),
       '“workSec” must be set for intervals',
     ],
     [
       'two revisions on a date',
-      withTask({ planRevisions: [revision, revision] }),
+      buildFileWithTask({ planRevisions: [revision, revision] }),
       '“planRevisions” must be in date order',
     ],
     ['a reversed skip', { ...FILE, skipPeriods: [reversedSkip] }, '“toDate” must not be before'],
@@ -79,7 +83,7 @@ describe('a refused file', () => {
     expect(phone.getState().data).toEqual(data);
   });
 
-  it('that is Rondo’s own CSV points to the JSON backup', async () => {
+  test('that is Rondo’s own CSV points to the JSON backup', async () => {
     const csv = await exportText(await createTestPhone({ data: { events: [EVENT] } }), 'csv');
     expect(await getRefusalReason(csv)).toContain('Use the JSON backup');
   });
@@ -89,18 +93,18 @@ describe('an accepted file', () => {
   const indentedJson = JSON.stringify(FILE, null, 2);
   const reverseKeys = (record: object) => Object.fromEntries(Object.entries(record).reverse());
 
-  it.each<[string, object | string]>([
+  test.each<[string, object | string]>([
     ['a byte order mark', `\uFEFF${JSON.stringify(FILE)}`],
     ['indentation', indentedJson],
     ['CRLF', indentedJson.replaceAll('\n', '\r\n')],
     ['another key order', reverseKeys({ ...FILE, events: [reverseKeys(EVENT)] })],
-    ['unknown fields', { ...withEvent({ mood: 'good' }), device: 'Pixel' }],
+    ['unknown fields', { ...buildFileWithEvent({ mood: 'good' }), device: 'Pixel' }],
   ])('gives the same result with %s', async (_title, content) => {
     const { data: expectedData } = await importOnNewPhone(FILE);
     expect((await importOnNewPhone(content)).data).toEqual(expectedData);
   });
 
-  it('needs only the fields of format 1 that are not optional', async () => {
+  test('needs only the fields of format 1 that are not optional', async () => {
     const { color, icon, planRevisions, deletedAt, prepareSec, roundNames, priorHours, ...task } =
       TASK;
     const { active, ...schedule } = buildSchedule();
@@ -112,35 +116,40 @@ describe('an accepted file', () => {
     });
   });
 
-  it('plans nothing for an archived task without revisions', async () => {
-    const { data } = await importOnNewPhone(withTask({ archived: true, planRevisions: undefined }));
+  test('plans nothing for an archived task without revisions', async () => {
+    const { data } = await importOnNewPhone(
+      buildFileWithTask({ archived: true, planRevisions: undefined }),
+    );
     expect(data.tasks[0]?.planRevisions).toEqual([]);
   });
 
-  it('revises a plan that disagrees with the weekdays, from today', async () => {
-    const { data } = await importOnNewPhone(withTask({ weekdays: [5] }));
+  test('revises a plan that disagrees with the weekdays, from today', async () => {
+    const { data } = await importOnNewPhone(buildFileWithTask({ weekdays: [5] }));
     expect(data.tasks[0]?.planRevisions).toEqual([
       ...TASK.planRevisions,
       { fromDate: TODAY, weekdays: [5] },
     ]);
   });
 
-  it('keeps an event whose task is not in the file', async () => {
+  test('keeps an event whose task is not in the file', async () => {
     const { events } = await importOnNewPhone({ ...FILE, tasks: [] });
     expect(events).toEqual([EVENT]);
   });
 
-  it('puts a task whose schedule is not in the file into "My week"', async () => {
+  test('puts a task whose schedule is not in the file into "My week"', async () => {
     const { data } = await importOnNewPhone({ ...FILE, schedules: [] });
     expect(data.schedules).toMatchObject([{ id: data.tasks[0]?.scheduleId, name: 'My week' }]);
   });
 
-  it('creates no schedule for a deleted task', async () => {
-    const file = { ...withTask({ archived: true, deletedAt: TASK.createdAt }), schedules: [] };
+  test('creates no schedule for a deleted task', async () => {
+    const file = {
+      ...buildFileWithTask({ archived: true, deletedAt: TASK.createdAt }),
+      schedules: [],
+    };
     expect((await importOnNewPhone(file)).data.schedules).toEqual([]);
   });
 
-  it('stores events in UTC and in the order in which they started', async () => {
+  test('stores events in UTC and in the order in which they started', async () => {
     const startTimes = ['2027-01-04T08:00:00Z', '2027-01-04T09:30:00+02:00'];
     const fileEvents = startTimes.map(startedAt => ({ ...EVENT, id: startedAt, startedAt }));
     const { events } = await importOnNewPhone({ ...FILE, events: fileEvents });
@@ -150,12 +159,15 @@ describe('an accepted file', () => {
     ]);
   });
 
-  it('loads again when a timestamp is at the edge of the calendar', async () => {
-    const file = withTask({ createdAt: '0000-01-01T00:00:00+14:00', planRevisions: undefined });
+  test('loads again when a timestamp is at the edge of the calendar', async () => {
+    const file = buildFileWithTask({
+      createdAt: '0000-01-01T00:00:00+14:00',
+      planRevisions: undefined,
+    });
     expect((await importOnNewPhone(file)).data.tasks).toHaveLength(1);
   });
 
-  it('loads again with a month of 1,000 full-length CJK notes', async () => {
+  test('loads again with a month of 1,000 full-length CJK notes', async () => {
     const events = Array.from({ length: 1000 }, () => buildEvent({ note: '練'.repeat(2000) }));
     expect((await importOnNewPhone({ ...FILE, events })).events).toEqual(events);
   });

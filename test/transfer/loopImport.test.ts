@@ -21,14 +21,14 @@ function importHabit(options: Omit<LoopHabitOptions, 'name'>) {
 }
 
 describe('rows', () => {
-  it('turns a tick into a 10-minute event with its note', async () => {
+  test('turns a tick into a 10-minute event with its note', async () => {
     const { events } = await importHabit({ rows: ['2027-01-10,YES_MANUAL,"Calm, at last"'] });
     expect(events).toMatchObject([
       { taskName: 'Read', date: '2027-01-10', durationSec: 600, note: 'Calm, at last' },
     ]);
   });
 
-  it('makes no event of a day that was not done, and reports its note', async () => {
+  test('makes no event of a day that was not done, and reports its note', async () => {
     const { events, preview } = await importHabit({
       rows: ['2027-01-10,YES_AUTO,', '2027-01-09,NO,Ill', '2027-01-08,UNKNOWN,'],
     });
@@ -39,14 +39,14 @@ describe('rows', () => {
     ]);
   });
 
-  it('turns consecutive skips into one skip period', async () => {
+  test('turns consecutive skips into one skip period', async () => {
     const { data } = await importHabit({ rows: ['2027-01-10,SKIP,', '2027-01-09,3,'] });
     expect(data.skipPeriods).toMatchObject([
       { taskId: data.tasks[0]?.id, fromDate: '2027-01-09', toDate: '2027-01-10' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['minutes', 45_000, { durationSec: 2700, repetitions: null }],
     ['Hours', 1500, { durationSec: 5400, repetitions: null }],
     ['pages', 12_000, { repetitions: 12, note: null }],
@@ -57,7 +57,7 @@ describe('rows', () => {
     expect(events).toMatchObject([expectedFields]);
   });
 
-  it('gives the chosen minutes to ticks, but not to recorded times', async () => {
+  test('gives the chosen minutes to ticks, but not to recorded times', async () => {
     const phone = await createTestPhone();
     await readPreview(phone, buildSampleLoopZip());
     await commitImport(phone, 'merge', 25);
@@ -70,12 +70,12 @@ describe('rows', () => {
 });
 
 describe('plans', () => {
-  it('brings the streak of a daily habit', async () => {
+  test('brings the streak of a daily habit', async () => {
     const { data } = await importHabit({ rows: THREE_TICKS });
     expect(calculateStreaks(data, TODAY).currentStreak).toBe(3);
   });
 
-  it('ends the plan of an archived habit after its last entry', async () => {
+  test('ends the plan of an archived habit after its last entry', async () => {
     const { data } = await importHabit({
       isArchived: true,
       rows: ['2027-01-05,2,', '2027-01-04,2,'],
@@ -86,14 +86,14 @@ describe('plans', () => {
     ]);
   });
 
-  it('plans another frequency on its usual weekdays, from today', async () => {
+  test('plans another frequency on its usual weekdays, from today', async () => {
     const mondays = ['2026-12-14', '2026-12-21', '2026-12-28', '2027-01-04'];
     const rows = [...mondays, '2027-01-01', '2027-01-08', '2027-01-05'].map(date => `${date},2,`);
     const { data } = await importHabit({ frequency: '2,7', rows });
     expect(data.tasks[0]?.planRevisions).toEqual([{ fromDate: TODAY, weekdays: [MONDAY, FRIDAY] }]);
   });
 
-  it('plans from today when it is merged into an app that has events', async () => {
+  test('plans from today when it is merged into an app that has events', async () => {
     const phone = await createTestPhone({ data: { events: [buildEvent()] } });
     await importFile(phone, buildLoopZip([{ name: 'Read', rows: THREE_TICKS }]), 'merge');
     expect(phone.getState().data.tasks[0]?.planRevisions).toEqual([
@@ -103,7 +103,7 @@ describe('plans', () => {
 });
 
 describe('files', () => {
-  it.each([
+  test.each([
     ['1.8', 'Position,Name,Description,NumRepetitions,Interval,Color\n001,Read,,1,1,#FF8F00\n', ''],
     [
       '2.0',
@@ -125,25 +125,25 @@ describe('files', () => {
     ]);
   });
 
-  it('joins a habit with a non-Latin name by its number', async () => {
+  test('joins a habit with a non-Latin name by its number', async () => {
     const { events } = await importOnNewPhone(buildSampleLoopZip());
     expect(events).toContainEqual(expect.objectContaining({ taskName: 'Чтение', note: 'Глава 3' }));
   });
 
-  it('keeps two habits of one name apart', async () => {
+  test('keeps two habits of one name apart', async () => {
     const habit = { name: 'Read', rows: THREE_TICKS };
     const { preview } = await importOnNewPhone(buildLoopZip([habit, habit]));
     expect(preview.fileCounts).toMatchObject({ taskCount: 2, eventCount: 6 });
   });
 
-  it('adds nothing on a second import', async () => {
+  test('adds nothing on a second import', async () => {
     const phone = await createTestPhone();
     await importFile(phone, buildSampleLoopZip(), 'merge');
     const { addedCounts } = await readPreview(phone, buildSampleLoopZip());
     expect(Object.values(addedCounts)).toEqual([0, 0, 0, 0, 0]);
   });
 
-  it.each([
+  test.each([
     [
       'an unknown value',
       buildLoopZip([{ name: 'Read', rows: ['2027-01-10,MAYBE,'] }]),

@@ -24,7 +24,7 @@ const getStreaks = (phone: TestPhone) => calculateStreaks(phone.getState().data,
 afterEach(() => jest.restoreAllMocks());
 
 describe('Merge', () => {
-  it('adds the new records and stores them', async () => {
+  test('adds the new records and stores them', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(phone, FILE, 'merge');
     await phone.restart();
@@ -32,7 +32,7 @@ describe('Merge', () => {
     expect(countEvents(phone.getState().data.eventsByMonth)).toBe(14);
   });
 
-  it('keeps the phone’s version of an id that exists, even on another date', async () => {
+  test('keeps the phone’s version of an id that exists, even on another date', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     const { eventsByMonth } = phone.getState().data;
     const events = OWN_DATA.events.map(event => ({ ...event, date: '2026-05-05' }));
@@ -40,7 +40,7 @@ describe('Merge', () => {
     expect(phone.getState().data.eventsByMonth).toEqual(eventsByMonth);
   });
 
-  it('adds nothing the second time', async () => {
+  test('adds nothing the second time', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     const fileWithoutSchedules = { ...FILE, schedules: [] };
     await importFile(phone, fileWithoutSchedules, 'merge');
@@ -50,7 +50,7 @@ describe('Merge', () => {
     expect(phone.getState().data).toEqual(data);
   });
 
-  it('keeps the earlier date of each award', async () => {
+  test('keeps the earlier date of each award', async () => {
     const [early, late] = ['2026-01-01T00:00:00.000Z', '2026-06-01T00:00:00.000Z'];
     const buildAwards = (firstAt: string, streakAt: string) => [
       { code: 'first_practice', earnedAt: firstAt },
@@ -61,7 +61,7 @@ describe('Merge', () => {
     expect(phone.getState().data.awards).toEqual(buildAwards(early, early));
   });
 
-  it('earns the awards that the combined history reaches', async () => {
+  test('earns the awards that the combined history reaches', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(phone, FILE, 'merge');
     expect(phone.getState().pendingAwardCodes).toEqual(
@@ -69,13 +69,13 @@ describe('Merge', () => {
     );
   });
 
-  it('keeps the whole plan of a task that missed none of the user’s own days', async () => {
+  test('keeps the whole plan of a task that missed none of the user’s own days', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(phone, FILE, 'merge');
     expect(phone.getState().data.tasks[1]).toEqual(FILE.tasks[0]);
   });
 
-  it('does not break the user’s streak with a task that another phone stopped recording', async () => {
+  test('does not break the user’s streak with a task that another phone stopped recording', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(
       phone,
@@ -85,7 +85,7 @@ describe('Merge', () => {
     expect(getStreaks(phone)).toMatchObject({ currentStreak: 10, missedDayCount: 0 });
   });
 
-  it('keeps the merged state and shows the error toast when storage fails', async () => {
+  test('keeps the merged state and shows the error toast when storage fails', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const phone = await createTestPhone({ data: OWN_DATA });
     phone.services.storage.shouldFailWrites = true;
@@ -97,7 +97,7 @@ describe('Merge', () => {
     });
   });
 
-  it('is refused when the result could not be imported again', async () => {
+  test('is refused when the result could not be imported again', async () => {
     const tasks = Array.from({ length: 2000 }, (_, index) => buildTask({ name: `Task ${index}` }));
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(phone, buildExportFile({ tasks }), 'merge');
@@ -109,14 +109,14 @@ describe('Merge', () => {
 });
 
 describe('Replace', () => {
-  it('removes the history and keeps the settings', async () => {
+  test('removes the history and keeps the settings', async () => {
     const phone = await createTestPhone({ data: { ...OWN_DATA, settings: { weekStart: 0 } } });
     await importFile(phone, FILE, 'replace');
     await phone.restart();
     expect(phone.getState().data).toMatchObject({ tasks: FILE.tasks, settings: { weekStart: 0 } });
   });
 
-  it('leaves the old data whole when storage fails, now and after a restart', async () => {
+  test('leaves the old data whole when storage fails, now and after a restart', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const phone = await createTestPhone({ data: OWN_DATA });
     const { data } = phone.getState();
@@ -130,7 +130,7 @@ describe('Replace', () => {
     expect(phone.getState().data).toEqual(data);
   });
 
-  it('waits while a timer is running', async () => {
+  test('waits while a timer is running', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     phone.getState().startTimer('guitar');
     await importFile(phone, FILE, 'replace');
@@ -141,14 +141,14 @@ describe('Replace', () => {
     expect(getTaskNames(phone)).toEqual(['Piano']);
   });
 
-  it('withdraws an Undo that refers to the removed history', async () => {
+  test('withdraws an Undo that refers to the removed history', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     phone.getState().toggleTick('guitar', '2027-01-10');
     await importFile(phone, FILE, 'replace');
     expect(phone.getState().toast).toBeNull();
   });
 
-  it('cancels the reminders of the removed tasks', async () => {
+  test('cancels the reminders of the removed tasks', async () => {
     const tasks = [buildTask({ startTime: '18:00', reminderOn: true })];
     const phone = await createTestPhone({ data: { tasks } });
     await phone.getState().requestNotificationPermission();
@@ -160,13 +160,13 @@ describe('Replace', () => {
 });
 
 describe('before the commit', () => {
-  it('treats a cancelled picker as no import', async () => {
+  test('treats a cancelled picker as no import', async () => {
     const phone = await createTestPhone();
     await phone.getState().startImport();
     expect(phone.getState().importState).toEqual({ status: 'idle' });
   });
 
-  it('commits nothing after the preview is closed', async () => {
+  test('commits nothing after the preview is closed', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await readPreview(phone, FILE);
     phone.getState().closeImport();
@@ -185,7 +185,7 @@ describe('before the commit', () => {
     return phone;
   }
 
-  it('reports rising progress for a large file', async () => {
+  test('reports rising progress for a large file', async () => {
     const phone = await startSlowImport();
     const fractions: number[] = [];
     phone.store.subscribe(({ importState }) => {
@@ -198,7 +198,7 @@ describe('before the commit', () => {
     expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   });
 
-  it('shows no preview after the reading is cancelled', async () => {
+  test('shows no preview after the reading is cancelled', async () => {
     const phone = await startSlowImport();
     await phone.advanceClock(0.002);
     expect(phone.getState().importState.status).toBe('reading');

@@ -42,7 +42,7 @@ async function recoverEvents(app: TestApp) {
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 afterEach(() => jest.restoreAllMocks());
 
-it.each([
+test.each([
   ['a failed read', failReads, 'Rondo can’t read your history'],
   ['a corrupt month', destroyDecember, 'Rondo can’t read your history'],
   ['a newer format', raiseFormatVersion, 'Update Rondo to continue'],
@@ -61,20 +61,20 @@ it.each([
   },
 );
 
-it('opens the app when Try again succeeds', async () => {
+test('opens the app when Try again succeeds', async () => {
   const app = await launchWithFault(failReads);
   app.services.storage.shouldFailReads = false;
   await pressButton('Try again');
   expect(screen.getByRole('checkbox', { name: 'Guitar done' })).toBeOnTheScreen();
 });
 
-it('says so when Try again fails', async () => {
+test('says so when Try again fails', async () => {
   await launchWithFault(failReads);
   await pressButton('Try again');
   expect(screen.getByText(/^It still can’t be read/)).toBeOnTheScreen();
 });
 
-it('names the month that the export lacks', async () => {
+test('names the month that the export lacks', async () => {
   await launchWithFault(destroyDecember);
   await pressButton(/^Export history/);
   expect(
@@ -82,7 +82,7 @@ it('names the month that the export lacks', async () => {
   ).toBeOnTheScreen();
 });
 
-it.each<[string, (storage: Storage) => void, number[]]>([
+test.each<[string, (storage: Storage) => void, number[]]>([
   ['a corrupt month', destroyDecember, [0, 3]],
   ['a missing month', storage => storage.values.delete(DECEMBER_KEY), [0, 3]],
   [
@@ -102,7 +102,7 @@ it.each<[string, (storage: Storage) => void, number[]]>([
   expect(events).toEqual(expectedIndexes.map(index => EVENTS[index]));
 });
 
-it('shares no file when nothing can be read', async () => {
+test('shares no file when nothing can be read', async () => {
   const app = await launchWithFault(({ values }) =>
     values.forEach((_value, key) => values.set(key, '')),
   );
@@ -111,14 +111,14 @@ it('shares no file when nothing can be read', async () => {
   expect(app.services.fileTransfer.sharedFiles).toEqual([]);
 });
 
-it('does not report an export when the share sheet is cancelled', async () => {
+test('does not report an export when the share sheet is cancelled', async () => {
   const app = await launchWithFault(destroyDecember);
   app.services.fileTransfer.shouldCancelShare = true;
   await pressButton(/^Export history/);
   expect(screen.queryByText('History exported')).toBeNull();
 });
 
-it('shares the stored data exactly as it is', async () => {
+test('shares the stored data exactly as it is', async () => {
   const app = await launchWithFault(destroyDecember);
   await pressButton(/^Share stored data/);
   expect(JSON.parse(strFromU8(getSharedBytes(app.phone)))).toEqual(
@@ -138,11 +138,11 @@ describe('after a render error', () => {
     return app;
   }
 
-  it('exports the whole history', async () => {
+  test('exports the whole history', async () => {
     expect(await recoverEvents(await causeRenderError())).toEqual(EVENTS);
   });
 
-  it('returns to the app on Try again', async () => {
+  test('returns to the app on Try again', async () => {
     await causeRenderError();
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     await pressButton('Try again');

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { version } from '../../package.json';
-import { listAllEvents } from '../../src/domain/events';
 import { buildEvent, buildTask } from '../builders';
 import type { TestPhoneOptions } from '../createTestPhone';
 import { pressButton, pressControl, typeText } from '../interactions';
+import { listSavedEvents } from '../listSavedEvents';
 import type { TestApp } from '../renderApp';
 import { renderApp } from '../renderApp';
 import { buildExportFile, buildSampleLoopZip } from './sampleFiles';
@@ -50,7 +50,7 @@ async function replaceHistory(app: TestApp): Promise<void> {
 afterEach(() => jest.restoreAllMocks());
 
 describe('options', () => {
-  it.each([
+  test.each([
     ['switch', 'Sound', { sound: false }],
     ['switch', 'Vibration', { vibrate: false }],
     ['switch', 'Countdown sound', { countdownSound: true }],
@@ -64,14 +64,14 @@ describe('options', () => {
     expect(app.getState().data.settings).toMatchObject(expectedSettings);
   });
 
-  it('shows the chosen theme', async () => {
+  test('shows the chosen theme', async () => {
     await openSettings();
     await pressButton('Theme, System');
     await pressControl('radio', 'Dark');
     expect(screen.getByRole('button', { name: 'Theme, Dark' })).toBeOnTheScreen();
   });
 
-  it('asks for the notification permission from its row', async () => {
+  test('asks for the notification permission from its row', async () => {
     const app = await openSettings();
     app.services.notifier.permission = 'notAsked';
     await app.spendInBackground(1);
@@ -79,7 +79,7 @@ describe('options', () => {
     expect(screen.getByRole('button', { name: /^Notifications.*Allowed/ })).toBeOnTheScreen();
   });
 
-  it('links a denied permission to the system settings', async () => {
+  test('links a denied permission to the system settings', async () => {
     const app = await openSettings({ data: { settings: { notificationsAsked: true } } });
     app.services.notifier.permission = 'denied';
     await app.spendInBackground(1);
@@ -87,12 +87,12 @@ describe('options', () => {
     expect(app.services.notifier.openedSettingsPages).toEqual(['notifications']);
   });
 
-  it('shows the app version', async () => {
+  test('shows the app version', async () => {
     await openSettings();
     expect(screen.getByText(version)).toBeOnTheScreen();
   });
 
-  it.each(['DMSans', 'Manrope'])('shows the whole licence of %s', async font => {
+  test.each(['DMSans', 'Manrope'])('shows the whole licence of %s', async font => {
     await openSettings();
     await pressButton('Font licences');
     const licence = readFileSync(join(__dirname, `../../assets/fonts/${font}-OFL.txt`), 'utf8');
@@ -104,12 +104,12 @@ describe('options', () => {
 });
 
 describe('export', () => {
-  it('shows the date of the last backup', async () => {
+  test('shows the date of the last backup', async () => {
     await openSettings({ data: { settings: { lastExportedAt: '2027-01-01T23:30:00.000Z' } } });
     expect(screen.getByText('Last exported 2 January')).toBeOnTheScreen();
   });
 
-  it('shares a CSV for spreadsheets', async () => {
+  test('shares a CSV for spreadsheets', async () => {
     const app = await openSettings({ data: OWN_DATA });
     await pressButton(/^Export,/);
     await pressButton('Spreadsheet (CSV)');
@@ -118,7 +118,7 @@ describe('export', () => {
     ]);
   });
 
-  it('shows an error toast when the file cannot be written', async () => {
+  test('shows an error toast when the file cannot be written', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await openSettings({ data: OWN_DATA });
     app.services.fileTransfer.shouldFailWrites = true;
@@ -129,7 +129,7 @@ describe('export', () => {
 });
 
 describe('import', () => {
-  it('acceptance check 9: an export, imported with Replace on a fresh install, restores everything', async () => {
+  test('acceptance check 9: an export, imported with Replace on a fresh install, restores everything', async () => {
     const oldApp = await openSettings({ data: OWN_DATA });
     await exportBackup();
     const { tasks, eventsByMonth, awards } = oldApp.getState().data;
@@ -144,7 +144,7 @@ describe('import', () => {
     expect(screen.getByRole('checkbox', { name: 'Guitar done' })).toBeChecked();
   });
 
-  it('acceptance check 10: a text file shows the invalid-file message and changes nothing', async () => {
+  test('acceptance check 10: a text file shows the invalid-file message and changes nothing', async () => {
     const app = await openSettings({ data: OWN_DATA });
     const { data } = app.getState();
     await pickFile(app, 'Buy new strings');
@@ -153,14 +153,14 @@ describe('import', () => {
     expect(app.getState().data).toBe(data);
   });
 
-  it('previews the counts, the dates and what Merge adds', async () => {
+  test('previews the counts, the dates and what Merge adds', async () => {
     await pickFile(await openSettings({ data: OWN_DATA }), FILE);
     expect(screen.getByLabelText('Entries: 2')).toBeOnTheScreen();
     expect(screen.getByText('3 Mar 2026 – 4 Jan 2027')).toBeOnTheScreen();
     expect(screen.getByText(/^Merge adds 1 task and 2 entries/)).toBeOnTheScreen();
   });
 
-  it('says what Merge added', async () => {
+  test('says what Merge added', async () => {
     const app = await openSettings({ data: OWN_DATA });
     await pickFile(app, FILE);
     await pressButton('Merge');
@@ -168,7 +168,7 @@ describe('import', () => {
     expect(screen.getByText('Added 1 task and 2 entries.')).toBeOnTheScreen();
   });
 
-  it('confirms Replace with the counts that it removes', async () => {
+  test('confirms Replace with the counts that it removes', async () => {
     const app = await openSettings({ data: OWN_DATA });
     await pickFile(app, FILE);
     await pressButton('Replace');
@@ -179,7 +179,7 @@ describe('import', () => {
     expect(app.getState().data.tasks).toEqual(OWN_DATA.tasks);
   });
 
-  it('offers Replace only once the timer is stopped', async () => {
+  test('offers Replace only once the timer is stopped', async () => {
     const app = await openSettings({ data: OWN_DATA });
     await act(async () => {
       app.getState().startTimer('guitar');
@@ -195,7 +195,7 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: 'Replace' })).toBeEnabled();
   });
 
-  it('reports a Replace that could not be saved', async () => {
+  test('reports a Replace that could not be saved', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await openSettings({ data: OWN_DATA });
     await pickFile(app, FILE);
@@ -204,7 +204,7 @@ describe('import', () => {
     expect(screen.getByText('Could not save the import')).toBeOnTheScreen();
   });
 
-  it('reports a file that could not be read', async () => {
+  test('reports a file that could not be read', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const app = await openSettings();
     const open = () => Promise.reject(new Error('document provider is offline'));
@@ -213,21 +213,21 @@ describe('import', () => {
     expect(screen.getByText('Could not read this file')).toBeOnTheScreen();
   });
 
-  it('explains the rows that it leaves out', async () => {
+  test('explains the rows that it leaves out', async () => {
     await pickFile(await openSettings(), buildSampleLoopZip());
     expect(screen.getByText('1 note left out: the day was not marked done')).toBeOnTheScreen();
   });
 
-  it('uses the typed minutes for Loop’s ticks', async () => {
+  test('uses the typed minutes for Loop’s ticks', async () => {
     const app = await openSettings();
     await pickFile(app, buildSampleLoopZip());
     await typeText('Minutes per tick', '15');
     await pressButton('Merge');
     await app.advanceClock(1);
-    expect(listAllEvents(app.getState().data.eventsByMonth)[0]?.durationSec).toBe(900);
+    expect(listSavedEvents(app)[0]?.durationSec).toBe(900);
   });
 
-  it('imports nothing while the minutes are invalid', async () => {
+  test('imports nothing while the minutes are invalid', async () => {
     const app = await openSettings();
     await pickFile(app, buildSampleLoopZip());
     await typeText('Minutes per tick', '4,5');

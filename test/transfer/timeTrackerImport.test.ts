@@ -1,23 +1,21 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import Papa from 'papaparse';
 
 import { toTimestamp } from '../../src/domain/dates';
 import { describeNotices } from '../../src/domain/transfer/importNotices';
 import { MONDAY, WEDNESDAY } from '../builders';
 import { createTestPhone } from '../createTestPhone';
+import { readFixture } from './readFixture';
 import { TIME_TRACKER_HEADER } from './sampleFiles';
 import { getRefusalReason, importFile, importOnNewPhone, readPreview } from './transferPhone';
 
-const SAMPLE = readFileSync(join(__dirname, '../fixtures/simple-time-tracker.csv'), 'utf8');
+const SAMPLE = readFixture('simple-time-tracker.csv');
 const SAMPLE_ROWS = Papa.parse<string[]>(SAMPLE, { skipEmptyLines: true }).data;
 const ISO_DATE_PATTERN = /(\d{4})-(\d\d)-(\d\d)/g;
 
 const buildCsv = (...rows: string[]) => [TIME_TRACKER_HEADER, ...rows].join('\n');
 
 describe('records', () => {
-  it('become events at their local start time', async () => {
+  test('become events at their local start time', async () => {
     const { events } = await importOnNewPhone(SAMPLE);
     expect(events).toMatchObject([
       {
@@ -32,7 +30,7 @@ describe('records', () => {
     ]);
   });
 
-  it('become tasks in a paused schedule, with their usual days and median minutes', async () => {
+  test('become tasks in a paused schedule, with their usual days and median minutes', async () => {
     const { data } = await importOnNewPhone(SAMPLE);
     expect(data.schedules).toMatchObject([{ active: false }]);
     expect(data.tasks[0]).toMatchObject({
@@ -42,7 +40,7 @@ describe('records', () => {
     });
   });
 
-  it.each([
+  test.each([
     [
       'the duration across a DST change',
       '2026-10-25 02:30:00,2026-10-25 02:40:00,,,,1:10:0,70',
@@ -61,7 +59,7 @@ describe('records', () => {
     ]);
   });
 
-  it('are counted and explained when they are left out or shortened', async () => {
+  test('are counted and explained when they are left out or shortened', async () => {
     const times = '2027-01-04 18:00:00,2027-01-04 18:30:00';
     const { preview } = await importOnNewPhone(
       buildCsv(
@@ -83,7 +81,7 @@ describe('records', () => {
     ]);
   });
 
-  it('all arrive from a file that is parsed in several chunks', async () => {
+  test('all arrive from a file that is parsed in several chunks', async () => {
     const note = 'First line, "quoted"\nsecond line é';
     const rows = Array.from({ length: 6000 }, (_, index) => {
       const times = [index, index + 0.5].map(hour =>
@@ -95,14 +93,14 @@ describe('records', () => {
     expect(events.map(event => event.note)).toEqual(rows.map(() => note));
   });
 
-  it('are not added again by a second import', async () => {
+  test('are not added again by a second import', async () => {
     const phone = await createTestPhone();
     await importFile(phone, SAMPLE, 'merge');
     expect(Object.values((await readPreview(phone, SAMPLE)).addedCounts)).toEqual([0, 0, 0, 0, 0]);
   });
 });
 
-it.each([
+test.each([
   ['semicolons', Papa.unparse(SAMPLE_ROWS, { delimiter: ';' })],
   ['tabs and LF', Papa.unparse(SAMPLE_ROWS, { delimiter: '\t', newline: '\n' })],
   ['every cell quoted', Papa.unparse(SAMPLE_ROWS, { quotes: true })],
@@ -120,7 +118,7 @@ it.each([
   expect((await importOnNewPhone(text)).data).toEqual(expectedData);
 });
 
-it.each([
+test.each([
   [
     'an ambiguous date',
     'Run,02/03/2021 08:00,02/03/2021 09:00',

@@ -3,14 +3,7 @@ import type { PracticeData } from '../appData';
 import type { LocalDate } from '../dates';
 import { getMonthKey, listMonths, toDateInMonth } from '../dates';
 import { getDaysBefore, hasDay } from '../dayMasks';
-import type { EventsByMonth } from '../events';
-import {
-  countEvents,
-  getMonthEvents,
-  insertEvents,
-  listAllEvents,
-  listEventMonths,
-} from '../events';
+import { countEvents, getEventDateRange, insertEvents, listAllEvents } from '../events';
 import { getPlannedDays } from '../plannedDays';
 import type { EarnedAward, Schedule, Task } from '../schemas';
 import { getMonthSummary } from '../summaries';
@@ -19,14 +12,6 @@ import type { Now } from '../timeZones';
 import type { PracticeHistory } from './exportFile';
 import { checkRecordCount } from './importLimits';
 import type { ParsedImport } from './parseImport';
-
-/** Null without events. */
-export function getEventDateRange(eventsByMonth: EventsByMonth) {
-  const months = listEventMonths(eventsByMonth);
-  const [firstEvent] = getMonthEvents(eventsByMonth, months[0] ?? '');
-  const [lastEvent] = getMonthEvents(eventsByMonth, months[months.length - 1] ?? '').slice(-1);
-  return firstEvent && lastEvent ? { fromDate: firstEvent.date, toDate: lastEvent.date } : null;
-}
 
 function excludeExistingIds<Item extends { id: string }>(items: Item[], existing: Item[]): Item[] {
   const existingIds = new Set(existing.map(item => item.id));
@@ -51,7 +36,7 @@ export function listAdditions(current: PracticeHistory, imported: PracticeHistor
  * Moves each task whose schedule is absent into "My week", and brings every plan up to date from
  * today. A deleted task keeps the id of its deleted schedule.
  */
-function settleTasks(tasks: Task[], schedules: Schedule[], now: Now, newScheduleId: string) {
+function reconcileTasks(tasks: Task[], schedules: Schedule[], now: Now, newScheduleId: string) {
   const scheduleIds = new Set(schedules.map(schedule => schedule.id));
   const lacksSchedule = (task: Task) =>
     task.deletedAt === null && !scheduleIds.has(task.scheduleId);
@@ -61,10 +46,10 @@ function settleTasks(tasks: Task[], schedules: Schedule[], now: Now, newSchedule
   const needsNewSchedule = !scheduleIds.has(defaultSchedule.id) && tasks.some(lacksSchedule);
 
   const allSchedules = needsNewSchedule ? [...schedules, defaultSchedule] : schedules;
-  const placedTasks = tasks.map(task =>
+  const assignedTasks = tasks.map(task =>
     lacksSchedule(task) ? { ...task, scheduleId: defaultSchedule.id } : task,
   );
-  return { schedules: allSchedules, tasks: revisePlans(placedTasks, allSchedules, now.today) };
+  return { schedules: allSchedules, tasks: revisePlans(assignedTasks, allSchedules, now.today) };
 }
 
 /** The first date from `fromDate` to yesterday on which `task` is planned and has no event. */
@@ -88,7 +73,7 @@ function findFirstMissedDate(
   return null;
 }
 
-/** Leaves `task` unplanned from `endDate` on. `settleTasks` then resumes its plan from today. */
+/** Leaves `task` unplanned from `endDate` on. `reconcileTasks` then resumes its plan from today. */
 function endPlan(task: Task, endDate: LocalDate): Task {
   const earlierRevisions = task.planRevisions.filter(({ fromDate }) => fromDate < endDate);
   const lastRevision = earlierRevisions.length > 0 ? [{ fromDate: endDate, weekdays: [] }] : [];
@@ -127,7 +112,7 @@ export function mergeImport(
     const missedDate = findFirstMissedDate(task, data, ownDates.fromDate, now.today);
     return missedDate ? endPlan(task, missedDate) : task;
   });
-  const { schedules, tasks } = settleTasks(
+  const { schedules, tasks } = reconcileTasks(
     [...current.tasks, ...addedTasks],
     [...current.schedules, ...additions.schedules],
     now,
@@ -157,5 +142,5 @@ export function replaceWithImport(
   now: Now,
   newScheduleId: string,
 ): PracticeHistory {
-  return { ...history, ...settleTasks(history.tasks, history.schedules, now, newScheduleId) };
+  return { ...history, ...reconcileTasks(history.tasks, history.schedules, now, newScheduleId) };
 }

@@ -10,7 +10,7 @@ import type { ExportFile } from './exportFile';
 import { EXPORT_FORMAT_VERSION } from './exportFile';
 import { checkRecordCount } from './importLimits';
 import type { NoticeCounts } from './importNotices';
-import { addNotice, shortenText } from './importNotices';
+import { addNotice, truncateText } from './importNotices';
 
 export interface Activity {
   taskId: string;
@@ -114,7 +114,7 @@ export function createHistoryBuilder(schedule: Omit<Schedule, 'createdAt'>, now:
     flags: Pick<Activity, 'isDaily' | 'isArchived'>,
   ): Activity {
     checkRecordCount('tasks', activities.length + 1);
-    const name = shortenText(fullName.normalize('NFC'), 'longName', notices);
+    const name = truncateText(fullName.normalize('NFC'), 'longName', notices);
     // Two activities can have one name, in the source app or after shortening.
     const ordinal = (activityCountsByName.get(name) ?? 0) + 1;
     activityCountsByName.set(name, ordinal);
@@ -140,7 +140,7 @@ export function createHistoryBuilder(schedule: Omit<Schedule, 'createdAt'>, now:
         id,
         taskId: activity.taskId,
         taskName: activity.name,
-        note: shortenText(note, 'longNote', notices) || null,
+        note: truncateText(note, 'longNote', notices) || null,
         completed: true,
       });
     }

@@ -54,7 +54,7 @@ export function describeNotices(notices: NoticeCounts): string[] {
 }
 
 /** Cuts a name or note to its limit, between code points, and adds a notice if it was longer. */
-export function shortenText(
+export function truncateText(
   text: string,
   reason: 'longName' | 'longNote',
   notices: NoticeCounts,

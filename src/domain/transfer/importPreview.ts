@@ -1,7 +1,7 @@
 import type { LocalDate } from '../dates';
-import { countEvents } from '../events';
+import { countEvents, getEventDateRange } from '../events';
 import type { Task } from '../schemas';
-import { getEventDateRange, listAdditions } from './applyImport';
+import { listAdditions } from './applyImport';
 import type { PracticeHistory } from './exportFile';
 import type { NoticeCounts } from './importNotices';
 import type { ImportSource, ParsedImport } from './parseImport';

@@ -9,9 +9,7 @@ import type { Activity, ActivityEntry, HistoryBuilder } from './historyBuilder';
 import type { NoticeCounts } from './importNotices';
 import { addNotice } from './importNotices';
 import { quoteText } from './ImportRefusal';
-
-/** Loop records no durations, so the preview asks for one and starts with this. */
-export const DEFAULT_MINUTES_PER_TICK = 10;
+import { DEFAULT_MINUTES_PER_TICK } from './minutesPerTick';
 
 export interface LoopHabit {
   activity: Activity;

@@ -1,6 +1,4 @@
 /** Recognises a picked file by its content, since names and MIME types are unreliable. */
-import { SECONDS_PER_MINUTE } from '../dates';
-import { insertEvents, listAllEvents } from '../events';
 import type { Now } from '../timeZones';
 import { findCsvTable } from './csvTable';
 import { EXPORT_CSV_COLUMNS } from './exportCsv';
@@ -94,21 +92,4 @@ export async function parseImportBytes(
   }
   const text = await decodeUtf8(bytes, scaleProgress(onProgress, 0, 0.25));
   return parseImportText(text, now, scaleProgress(onProgress, 0.25, 1));
-}
-
-/** Gives `minutesPerTick` to the tasks and events that have no duration in the source app. */
-export function applyMinutesPerTick(parsed: ParsedImport, minutesPerTick: number): ParsedImport {
-  if (parsed.untimedTaskIds.length === 0) {
-    return parsed;
-  }
-  const { history } = parsed;
-  const taskIds = new Set(parsed.untimedTaskIds);
-  const tasks = history.tasks.map(task =>
-    taskIds.has(task.id) ? { ...task, plannedMinutes: minutesPerTick } : task,
-  );
-  const durationSec = minutesPerTick * SECONDS_PER_MINUTE;
-  const events = listAllEvents(history.eventsByMonth).map(event =>
-    taskIds.has(event.taskId) ? { ...event, durationSec } : event,
-  );
-  return { ...parsed, history: { ...history, tasks, eventsByMonth: insertEvents({}, events) } };
 }

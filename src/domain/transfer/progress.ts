@@ -4,7 +4,7 @@
  */
 export type ProgressCallback = (fraction: number) => Promise<void>;
 
-/** About 15 ms of validation on Hermes. */
+/** Bounds the time for which one batch blocks the JS thread. */
 export const RECORDS_PER_BATCH = 2000;
 
 export const ignoreProgress: ProgressCallback = () => Promise.resolve();

@@ -7,7 +7,7 @@ import { describeChoice, describeReplacement } from '../../domain/transfer/descr
 import { describeNotices } from '../../domain/transfer/importNotices';
 import type { ImportPreview } from '../../domain/transfer/importPreview';
 import { countHistory } from '../../domain/transfer/importPreview';
-import { DEFAULT_MINUTES_PER_TICK } from '../../domain/transfer/loopCheckmarks';
+import { DEFAULT_MINUTES_PER_TICK } from '../../domain/transfer/minutesPerTick';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ImportMode } from '../../store/transferImportSlice';
 import { AppText } from '../../ui/AppText';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger, formatPractisedHours } from '../../domain/format';
+import type { HistoryTask } from '../../domain/historyTasks';
 import { getMasteryProgress, MASTERY_HOURS } from '../../domain/milestones';
-import type { HistoryTask } from '../../domain/statistics';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';

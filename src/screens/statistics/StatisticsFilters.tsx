@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { HistoryTask } from '../../domain/historyTasks';
 import type { TaskFilter } from '../../domain/rangeTotals';
-import type { HistoryTask, StatisticsPeriod } from '../../domain/statistics';
+import type { StatisticsPeriod } from '../../domain/statistics';
 import { PickerField, type PickerOption } from '../../ui/PickerField';
 import { useColumnStyle } from './useColumnStyle';
 

@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { listEventMonths } from '../../domain/events';
+import { listHistoryTasks } from '../../domain/historyTasks';
 import type { TaskFilter } from '../../domain/rangeTotals';
 import type { StatisticsPeriod } from '../../domain/statistics';
-import { calculateStatistics, listHistoryTasks } from '../../domain/statistics';
+import { calculateStatistics } from '../../domain/statistics';
 import { findById } from '../../domain/tasks';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePracticeData } from '../../hooks/usePracticeData';
@@ -17,7 +18,7 @@ import { FigureTiles } from './FigureTiles';
 import { MasteryCard } from './MasteryCard';
 import { MinutesChart } from './MinutesChart';
 import { StatisticsFilters } from './StatisticsFilters';
-import { formatDateRange } from './statisticsText';
+import { formatStatisticsRange } from './statisticsText';
 import { TimeSplitCard } from './TimeSplitCard';
 
 function NoHistoryCard({ hasTasks }: { hasTasks: boolean }) {
@@ -60,7 +61,7 @@ export function StatisticsScreen() {
   return (
     <TabScreen
       title="Statistics"
-      subtitle={formatDateRange(statistics.range)}
+      subtitle={formatStatisticsRange(statistics.range)}
       actions={
         <IconButton icon="trophy" label="Awards" onPress={() => navigation.navigate('Awards')} />
       }

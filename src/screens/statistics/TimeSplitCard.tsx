@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatDuration, formatPercent } from '../../domain/format';
-import type { HistoryTask, Statistics } from '../../domain/statistics';
+import type { HistoryTask } from '../../domain/historyTasks';
+import type { Statistics } from '../../domain/statistics';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

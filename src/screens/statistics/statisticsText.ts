@@ -9,7 +9,7 @@ import { countRangeDays } from '../../domain/rangeTotals';
 const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
 /** "16 Dec – 14 Jan", or "15 Jan 2026 – 14 Jan 2027". */
-export function formatDateRange(range: DateRange): string {
+export function formatStatisticsRange(range: DateRange): string {
   const pattern = countRangeDays(range) > MAX_DAY_COUNT_WITHOUT_YEAR ? 'short' : 'shortDayMonth';
   return `${formatDate(range.fromDate, pattern)} – ${formatDate(range.toDate, pattern)}`;
 }
@@ -21,7 +21,7 @@ export function formatAxisDate({ fromDate }: ChartPoint, unit: ChartUnit): strin
 /** "Sat 9 Jan", "4 Jan – 10 Jan" or "Jan 2027". */
 export function formatPointDates(point: ChartPoint, unit: ChartUnit): string {
   if (unit === 'week' && point.fromDate !== point.toDate) {
-    return formatDateRange(point);
+    return formatStatisticsRange(point);
   }
   return formatDate(point.fromDate, unit === 'month' ? 'shortMonthYear' : 'shortWeekdayDayMonth');
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { findHistoryTask } from '../../domain/historyTasks';
 import type { Task } from '../../domain/schemas';
-import { findHistoryTask } from '../../domain/statistics';
 import { findById } from '../../domain/tasks';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePracticeData } from '../../hooks/usePracticeData';

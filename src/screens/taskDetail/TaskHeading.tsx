@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SECONDS_PER_MINUTE } from '../../domain/dates';
 import { formatCount, formatDuration, formatWeekdays } from '../../domain/format';
+import type { HistoryTask } from '../../domain/historyTasks';
 import type { Task } from '../../domain/schemas';
-import type { HistoryTask } from '../../domain/statistics';
 import { getIntervalConfig } from '../../domain/tasks';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTimeFormat } from '../../hooks/useTimeFormat';

@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { HistoryTask } from '../../domain/historyTasks';
 import type { Task } from '../../domain/schemas';
-import type { HistoryTask } from '../../domain/statistics';
 import { calculateTaskHistory } from '../../domain/taskHistory';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePracticeData } from '../../hooks/usePracticeData';
