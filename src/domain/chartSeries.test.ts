@@ -12,8 +12,8 @@ function buildSeries(dayCount: number, weekStart: WeekStart = 1) {
 }
 
 test.each([
-  [120, 'day'],
-  [121, 'week'],
+  [364, 'day'],
+  [365, 'week'],
   [731, 'week'],
   [732, 'month'],
 ])('%i days are plotted by %s', (dayCount, expectedUnit) => {

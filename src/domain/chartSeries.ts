@@ -30,8 +30,8 @@ export interface ChartSeries {
   points: ChartPoint[];
 }
 
-/** These keep a chart to about 120 points, which is what the width of a phone can show. */
-const MAX_DAY_COUNT_BY_DAY = 120;
+/** A year of daily points does not fit the width of a phone, so it is averaged by week or month. */
+const MAX_DAY_COUNT_BY_DAY = 364;
 const MAX_DAY_COUNT_BY_WEEK = 731;
 
 function listDayPoints(range: DateRange, dailySecs: number[]): ChartPoint[] {
