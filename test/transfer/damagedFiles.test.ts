@@ -2,16 +2,20 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { deflateRawSync } from 'node:zlib';
 
 import fc from 'fast-check';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { MAX_IMPORT_BYTE_COUNT } from '../../src/domain/transfer/importLimits';
+import { ImportRefusal } from '../../src/domain/transfer/ImportRefusal';
+import { parseImportBytes } from '../../src/domain/transfer/parseImport';
+import { ignoreProgress } from '../../src/domain/transfer/progress';
 import { buildEvent, buildTask } from '../builders';
 import { createTestPhone } from '../createTestPhone';
 import { readFixture } from './readFixture';
-import { buildSampleLoopZip } from './sampleFiles';
+import { buildSampleLoopZip, NOW } from './sampleFiles';
 import { commitImport, readFile } from './transferPhone';
 
 const SEED = 20270111;
@@ -67,6 +71,24 @@ test.each([
     { seed: SEED, numRuns: RUN_COUNT },
   );
   expect(statuses).toEqual(new Set(['done', 'refused']));
+});
+
+test('a zip with one flipped bit is refused, or gives the same history as the intact zip', async () => {
+  const zipBytes = buildSampleLoopZip();
+  const expectedImport = await parseImportBytes(zipBytes, NOW, ignoreProgress);
+  const misreadOffsets: number[] = [];
+
+  for (const offset of zipBytes.keys()) {
+    const flippedBytes = zipBytes.map((byte, index) => (index === offset ? byte ^ 1 : byte));
+    const result = await parseImportBytes(flippedBytes, NOW, ignoreProgress).catch(
+      (error: unknown) => error,
+    );
+    if (!(result instanceof ImportRefusal) && !isDeepStrictEqual(result, expectedImport)) {
+      misreadOffsets.push(offset);
+    }
+  }
+
+  expect(misreadOffsets).toEqual([]);
 });
 
 describe('an oversized file', () => {
