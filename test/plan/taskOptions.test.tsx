@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildIntervalTask } from '../builders';
+import { buildIntervalTask, buildTask } from '../builders';
 import { pickDateTime, pressButton, pressControl, typeText } from '../interactions';
 import {
   beginNewTask,
@@ -100,6 +100,18 @@ describe('more options', () => {
     await app.restart();
 
     expect(findTaskNamed(app, 'Guitar')?.priorHours).toBe(250);
+  });
+
+  test.each([
+    ['keeps imported fractional hours when the name is edited', 'Name', 'Bass', 12.5],
+    ['replaces imported fractional hours with typed ones', PRIOR_HOURS_LABEL, '20', 20],
+  ])('%s', async (_title, label, text, expectedHours) => {
+    const app = await renderSchedule({ tasks: [buildTask({ priorHours: 12.5 })] });
+    await openTaskEditor('Guitar');
+    await typeText(label, text);
+    await pressButton('Save');
+
+    expect(app.getState().data.tasks).toMatchObject([{ priorHours: expectedHours }]);
   });
 
   test('expands to show the error of a collapsed field', async () => {

@@ -23,6 +23,8 @@ const commonFieldsSchema = z.object({
   sound: z.boolean(),
   vibrate: z.boolean(),
   priorHours: createIntegerField(LIMITS.priorHours, 0),
+  /** Has no input. An imported value can be fractional, and is kept unless `priorHours` is edited. */
+  storedPriorHours: z.number(),
 });
 
 const intervalLengthSchema = z.object({
@@ -93,9 +95,13 @@ export interface TaskFormResult {
 export const taskFormSchema = commonFieldsSchema
   .and(timerFieldsSchema)
   .and(reminderFieldsSchema)
-  .transform(({ scheduleId, icon, ...fields }): TaskFormResult => ({
+  .transform(({ scheduleId, icon, priorHours, storedPriorHours, ...fields }): TaskFormResult => ({
     scheduleId,
-    fields: { ...fields, icon: icon ?? suggestTaskIcon(fields.name) },
+    fields: {
+      ...fields,
+      icon: icon ?? suggestTaskIcon(fields.name),
+      priorHours: priorHours === Math.round(storedPriorHours) ? storedPriorHours : priorHours,
+    },
   }));
 
 export type TaskFormValues = z.input<typeof taskFormSchema>;
@@ -127,6 +133,7 @@ export function toTaskFormValues(
     prepareSec: formatOptionalNumber(task.prepareSec),
     roundNames: task.roundNames.join('\n'),
     priorHours: formatOptionalNumber(task.priorHours),
+    storedPriorHours: task.priorHours,
   };
 }
 
