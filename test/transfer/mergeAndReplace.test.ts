@@ -1,6 +1,6 @@
 import { ALL_WEEKDAYS, listDates } from '../../src/domain/dates';
 import { countEvents } from '../../src/domain/events';
-import { calculateStreaks } from '../../src/domain/streaks';
+import { calculateStreaks, calculateTaskStreaks } from '../../src/domain/streaks';
 import { buildEvent, buildTask, TODAY } from '../builders';
 import type { TestPhone } from '../createTestPhone';
 import { createTestPhone } from '../createTestPhone';
@@ -69,7 +69,7 @@ describe('Merge', () => {
     );
   });
 
-  test('keeps the whole plan of a task that missed none of the user’s own days', async () => {
+  test('keeps the whole plan of a task from a file that is up to date', async () => {
     const phone = await createTestPhone({ data: OWN_DATA });
     await importFile(phone, FILE, 'merge');
     expect(phone.getState().data.tasks[1]).toEqual(FILE.tasks[0]);
@@ -82,6 +82,26 @@ describe('Merge', () => {
       buildExportFile(buildHistory('Piano', '2027-01-01', '2027-01-06')),
       'merge',
     );
+    expect(getStreaks(phone)).toMatchObject({ currentStreak: 10, missedDayCount: 0 });
+  });
+
+  test('keeps a missed day that the file recorded, and the streak after it', async () => {
+    const piano = buildHistory('Piano', '2027-01-01');
+    const events = piano.events.filter(({ date }) => date !== '2027-01-08');
+    const phone = await createTestPhone({ data: OWN_DATA });
+    await importFile(phone, buildExportFile({ ...piano, events }), 'merge');
+    const { data } = phone.getState();
+    expect(calculateTaskStreaks(data, data.tasks[1], TODAY)).toMatchObject({
+      currentStreak: 2,
+      missedDayCount: 1,
+    });
+  });
+
+  test('does not count a task as missed on the day on which the user changed phones', async () => {
+    const piano = buildHistory('Piano', '2027-01-01', '2027-01-06');
+    const events = [...piano.events, buildEvent({ taskName: 'Run', date: '2027-01-07' })];
+    const phone = await createTestPhone({ data: OWN_DATA });
+    await importFile(phone, buildExportFile({ ...piano, events }), 'merge');
     expect(getStreaks(phone)).toMatchObject({ currentStreak: 10, missedDayCount: 0 });
   });
 

@@ -1,12 +1,15 @@
 /** Merge and Replace: each returns the collections that the store then commits. */
-import type { PracticeData } from '../appData';
 import type { LocalDate } from '../dates';
-import { getMonthKey, listMonths, toDateInMonth } from '../dates';
-import { getDaysBefore, hasDay } from '../dayMasks';
-import { countEvents, getEventDateRange, insertEvents, listAllEvents } from '../events';
-import { getPlannedDays } from '../plannedDays';
+import { addDays } from '../dates';
+import type { EventsByMonth } from '../events';
+import {
+  countEvents,
+  getDayEvents,
+  getEventDateRange,
+  insertEvents,
+  listAllEvents,
+} from '../events';
 import type { EarnedAward, Schedule, Task } from '../schemas';
-import { getMonthSummary } from '../summaries';
 import { createSchedule, DEFAULT_SCHEDULE_NAME, revisePlans } from '../tasks';
 import type { Now } from '../timeZones';
 import type { PracticeHistory } from './exportFile';
@@ -52,32 +55,25 @@ function reconcileTasks(tasks: Task[], schedules: Schedule[], now: Now, newSched
   return { schedules: allSchedules, tasks: revisePlans(assignedTasks, allSchedules, now.today) };
 }
 
-/** The first date from `fromDate` to yesterday on which `task` is planned and has no event. */
-function findFirstMissedDate(
-  task: Task,
-  data: Omit<PracticeData, 'tasks'>,
-  fromDate: LocalDate,
-  today: LocalDate,
-): LocalDate | null {
-  for (const month of listMonths(getMonthKey(fromDate), getMonthKey(today))) {
-    const practisedDays = getMonthSummary(data.eventsByMonth, month).get(task.id)?.practisedDays;
-    const daysInRange = getDaysBefore(month, today) & ~getDaysBefore(month, fromDate);
-    const missedDays =
-      getPlannedDays(data.skipPeriods)(task)(month) & daysInRange & ~(practisedDays ?? 0);
-    for (let day = 1; missedDays !== 0; day += 1) {
-      if (hasDay(missedDays, day)) {
-        return toDateInMonth(month, day);
-      }
-    }
+/**
+ * The first date on which the file says nothing about `task`: the date of the file's last event,
+ * or the next date if the task was practised then. Null for a file without events.
+ */
+function findFirstUnrecordedDate(task: Task, fileEvents: EventsByMonth): LocalDate | null {
+  const lastDate = getEventDateRange(fileEvents)?.toDate;
+  if (!lastDate) {
+    return null;
   }
-  return null;
+  const isPractised = getDayEvents(fileEvents, lastDate).some(event => event.taskId === task.id);
+  return isPractised ? addDays(lastDate, 1) : lastDate;
 }
 
 /** Leaves `task` unplanned from `endDate` on. `reconcileTasks` then resumes its plan from today. */
 function endPlan(task: Task, endDate: LocalDate): Task {
   const earlierRevisions = task.planRevisions.filter(({ fromDate }) => fromDate < endDate);
-  const lastRevision = earlierRevisions.length > 0 ? [{ fromDate: endDate, weekdays: [] }] : [];
-  return { ...task, planRevisions: [...earlierRevisions, ...lastRevision] };
+  const isPlanned = Boolean(earlierRevisions[earlierRevisions.length - 1]?.weekdays.length);
+  const endRevisions = isPlanned ? [{ fromDate: endDate, weekdays: [] }] : [];
+  return { ...task, planRevisions: [...earlierRevisions, ...endRevisions] };
 }
 
 function keepEarlierAward(award: EarnedAward, importedAwards: EarnedAward[]): EarnedAward {
@@ -86,9 +82,9 @@ function keepEarlierAward(award: EarnedAward, importedAwards: EarnedAward[]): Ea
 }
 
 /**
- * Adds the records whose ids are new, and keeps the earlier date of each award. No day since the
- * user's own first event becomes incomplete: a task from another app is planned from today only,
- * and a Rondo task keeps its past plan up to the first such day that it missed.
+ * Adds the records whose ids are new, and keeps the earlier date of each award. On a phone with
+ * events, a task from another app is planned from today only. A Rondo task keeps the plan that its
+ * file recorded, and is not planned on the phone's own later days, which it could only have missed.
  */
 export function mergeImport(
   current: PracticeHistory,
@@ -108,9 +104,10 @@ export function mergeImport(
     if (source !== 'rondo') {
       return { ...task, planRevisions: [] };
     }
-    const data = { skipPeriods, eventsByMonth };
-    const missedDate = findFirstMissedDate(task, data, ownDates.fromDate, now.today);
-    return missedDate ? endPlan(task, missedDate) : task;
+    const unrecordedDate = findFirstUnrecordedDate(task, history.eventsByMonth);
+    const endDate =
+      unrecordedDate && unrecordedDate > ownDates.fromDate ? unrecordedDate : ownDates.fromDate;
+    return endDate < now.today ? endPlan(task, endDate) : task;
   });
   const { schedules, tasks } = reconcileTasks(
     [...current.tasks, ...addedTasks],
