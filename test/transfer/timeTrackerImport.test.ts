@@ -98,6 +98,13 @@ describe('records', () => {
     await importFile(phone, SAMPLE, 'merge');
     expect(Object.values((await readPreview(phone, SAMPLE)).addedCounts)).toEqual([0, 0, 0, 0, 0]);
   });
+
+  test('are not added again by a second import in another time zone', async () => {
+    const phone = await createTestPhone();
+    await importFile(phone, SAMPLE, 'merge');
+    phone.services.clock.timeZone = 'America/New_York';
+    expect((await readPreview(phone, SAMPLE)).addedCounts.eventCount).toBe(0);
+  });
 });
 
 test.each([

@@ -69,11 +69,11 @@ export async function convertTimeTrackerTable(
       return;
     }
     const startMs = readDateTime(row, START_COLUMN, dateOrder, now.timeZone);
-    const startedAt = toTimestamp(startMs);
     builder.addEntry(getActivity(row.getCell(NAME_COLUMN)), {
-      key: startedAt,
+      // Read as UTC, so that the id does not depend on the phone's time zone.
+      key: toTimestamp(readDateTime(row, START_COLUMN, dateOrder, 'UTC')),
       date: toLocalDate(startMs, now.timeZone),
-      startedAt,
+      startedAt: toTimestamp(startMs),
       // Local times are an hour out across a DST change, so the duration column comes first.
       durationSec:
         readDurationSec(row) ??
