@@ -4,6 +4,7 @@ import type { Now } from '../domain/timeZones';
 import { writeExportCsv } from '../domain/transfer/exportCsv';
 import type { PracticeHistory } from '../domain/transfer/exportFile';
 import { createExportFile, writeExportJson } from '../domain/transfer/exportFile';
+import { isWithinImportLimits } from '../domain/transfer/importLimits';
 import type { HistoryCounts } from '../domain/transfer/importPreview';
 import { countHistory } from '../domain/transfer/importPreview';
 import type { ProgressCallback } from '../domain/transfer/progress';
@@ -33,6 +34,7 @@ export interface ExportSlice {
 }
 
 const EXPORT_FAILURE_MESSAGE = 'Could not export. Check that your phone has free space.';
+const OVERSIZED_EXPORT_MESSAGE = 'This backup is complete, but too large for Rondo to import.';
 
 export function createExportSlice({ services, get, set }: SliceContext): ExportSlice {
   const { clock, fileTransfer, storage } = services;
@@ -57,15 +59,23 @@ export function createExportSlice({ services, get, set }: SliceContext): ExportS
     }
   }
 
-  function shareJson(
+  async function shareJson(
     name: string,
     history: PracticeHistory,
     now: Now,
     onProgress: ProgressCallback,
   ) {
-    return shareTextFile(fileTransfer, `${name}-${now.today}`, 'json', writeText =>
-      writeExportJson(createExportFile(history, now), writeText, onProgress),
+    const file = createExportFile(history, now);
+    const { outcome, byteCount } = await shareTextFile(
+      fileTransfer,
+      `${name}-${now.today}`,
+      'json',
+      writeText => writeExportJson(file, writeText, onProgress),
     );
+    if (outcome === 'shared' && !isWithinImportLimits(file, byteCount)) {
+      get().showToast({ message: OVERSIZED_EXPORT_MESSAGE, tone: 'error' });
+    }
+    return outcome;
   }
 
   async function shareBackup(now: Now, onProgress: ProgressCallback): Promise<void> {

@@ -65,8 +65,13 @@ export async function shareTextFile(
   baseName: string,
   format: FileFormat,
   writeContent: (writeText: TextWriter) => Promise<void>,
-): Promise<'shared' | 'cancelled'> {
+): Promise<{ outcome: 'shared' | 'cancelled'; byteCount: number }> {
   const file = await fileTransfer.createFile(`${baseName}.${format}`, MIME_TYPES[format]);
-  await writeContent(text => file.appendChunk(encodeUtf8(text)));
-  return file.share();
+  let byteCount = 0;
+  await writeContent(text => {
+    const bytes = encodeUtf8(text);
+    byteCount += bytes.length;
+    return file.appendChunk(bytes);
+  });
+  return { outcome: await file.share(), byteCount };
 }

@@ -14,6 +14,8 @@ import { exportText, getSharedBytes } from './transferPhone';
 // Importing a locale also selects it.
 moment.locale('en');
 
+/** 6,000 bytes as UTF-8. */
+const CJK_NOTE = '練'.repeat(2000);
 const DATA = {
   tasks: [buildTask()],
   events: [buildEvent({ repetitions: 25, note: 'Chorus, "clean"\nnext: bridge' })],
@@ -55,6 +57,24 @@ describe('JSON export', () => {
   test('keeps every event of a history that is written in several chunks', async () => {
     const events = Array.from({ length: 2 * RECORDS_PER_BATCH + 1 }, () => buildEvent());
     expect((await exportJson({ data: { events } })).events).toEqual(events);
+  });
+
+  test.each([
+    ['size', { events: Array.from({ length: 11_200 }, () => buildEvent({ note: CJK_NOTE })) }],
+    [
+      'task count',
+      { tasks: Array.from({ length: 2001 }, (_, index) => buildTask({ name: `Task ${index}` })) },
+    ],
+  ])('warns when its %s is above the import limit', async (_limit, data) => {
+    const phone = await createTestPhone({ data });
+    await phone.getState().exportHistory('json');
+    expect(phone.getState().toast?.message).toContain('too large for Rondo to import');
+  });
+
+  test('shows no warning within the import limits', async () => {
+    const phone = await createTestPhone({ data: DATA });
+    await phone.getState().exportHistory('json');
+    expect(phone.getState().toast).toBeNull();
   });
 
   test('records the time of the export', async () => {

@@ -38,3 +38,15 @@ export function checkRecordCount(name: CollectionName, count: number, subject = 
     );
   }
 }
+
+/** False if a file of `byteCount` bytes with these collections would be refused for its size. */
+export function isWithinImportLimits(
+  collections: Record<CollectionName, unknown[]>,
+  byteCount: number,
+): boolean {
+  const names = Object.keys(COLLECTIONS) as CollectionName[];
+  return (
+    byteCount <= MAX_IMPORT_BYTE_COUNT &&
+    names.every(name => collections[name].length <= COLLECTIONS[name].maxCount)
+  );
+}
