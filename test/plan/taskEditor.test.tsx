@@ -37,6 +37,23 @@ describe('a new task', () => {
     ]);
   });
 
+  test('"Every day" checks all seven days', async () => {
+    await renderSchedule();
+    await pressButton('Add task');
+    await pressButton('Every day');
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(7);
+  });
+
+  test('"Clear days" unchecks them again', async () => {
+    await renderSchedule();
+    await pressButton('Add task');
+    await pressButton('Every day');
+    await pressButton('Clear days');
+
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  });
+
   test('is stored once after two quick taps on Save and a restart', async () => {
     const app = await renderSchedule();
     await beginNewTask('Guitar');

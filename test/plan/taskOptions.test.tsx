@@ -48,8 +48,30 @@ describe('intervals', () => {
     expect(screen.getByLabelText('Total length 3:50')).toBeOnTheScreen();
   });
 
-  test('offers the total length as the planned minutes', async () => {
+  test('plans the total length for a new task', async () => {
     await renderNewTabata();
+
+    expect(screen.getByLabelText('Planned minutes')).toHaveDisplayValue('4');
+  });
+
+  test('plans the initial minutes again in plain mode', async () => {
+    await renderNewTabata();
+    await pressControl('radio', 'Plain timer');
+
+    expect(screen.getByLabelText('Planned minutes')).toHaveDisplayValue('20');
+  });
+
+  test('keeps planned minutes that were typed', async () => {
+    await renderNewTabata();
+    await typeText('Planned minutes', '10');
+    await typeText('Rounds', '4');
+
+    expect(screen.getByLabelText('Planned minutes')).toHaveDisplayValue('10');
+  });
+
+  test('offers the total length in place of planned minutes that were typed', async () => {
+    await renderNewTabata();
+    await typeText('Planned minutes', '10');
     await pressButton('Plan 4 min to match the intervals');
 
     expect(screen.getByLabelText('Planned minutes')).toHaveDisplayValue('4');

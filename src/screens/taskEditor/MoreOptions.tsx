@@ -19,8 +19,8 @@ const FIELD_NAMES_BY_MODE = {
 } as const;
 
 const SUMMARY_BY_MODE = {
-  plain: 'Sound, vibration, earlier hours',
-  interval: 'Get ready, round names, earlier hours',
+  plain: 'Sound, vibration, hours so far',
+  interval: 'Get ready, round names, hours so far',
 };
 
 function FieldHint({ text }: { text: string }) {

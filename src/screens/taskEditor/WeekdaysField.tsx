@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { listWeekdays } from '../../domain/dates';
+import { ALL_WEEKDAYS, DAYS_PER_WEEK, listWeekdays } from '../../domain/dates';
 import { formatWeekday } from '../../domain/format';
 import { toggleWeekday } from '../../domain/forms/taskForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { FieldGroup } from '../../ui/FieldGroup';
 import { PressableScale } from '../../ui/PressableScale';
 import { CORNERS, MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
@@ -16,6 +17,7 @@ export function WeekdaysField({ form }: { form: TaskForm }) {
   const { colors } = useTheme();
   const weekStart = useAppStore(state => state.data.settings.weekStart);
   const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
+  const isEveryDay = field.value.length === DAYS_PER_WEEK;
   const checkedColors = { backgroundColor: colors.brand, borderColor: colors.brand };
   const uncheckedColors = {
     backgroundColor: colors.surface,
@@ -23,7 +25,15 @@ export function WeekdaysField({ form }: { form: TaskForm }) {
   };
 
   return (
-    <FieldGroup label="Days" error={fieldState.error?.message}>
+    <FieldGroup error={fieldState.error?.message}>
+      <View style={styles.header}>
+        <AppText variant="label">Days</AppText>
+        <Button
+          variant="link"
+          label={isEveryDay ? 'Clear days' : 'Every day'}
+          onPress={() => field.onChange(isEveryDay ? [] : ALL_WEEKDAYS)}
+        />
+      </View>
       <View role="group" aria-label="Days" style={styles.row}>
         {listWeekdays(weekStart).map(weekday => {
           const isChecked = field.value.includes(weekday);
@@ -54,6 +64,14 @@ export function WeekdaysField({ form }: { form: TaskForm }) {
 }
 
 const styles = StyleSheet.create({
+  // The link's touch target extends into the gaps above and below the label.
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
   row: { flexDirection: 'row', gap: SPACING.xs },
   day: {
     flex: 1,

@@ -10,6 +10,7 @@ import { DEFAULT_TASK_FIELDS } from '../../domain/tasks';
 import { useStoreApi } from '../../hooks/useAppStore';
 import type { ZodForm } from '../../ui/useZodForm';
 import { useZodForm } from '../../ui/useZodForm';
+import { usePlannedMinutesDefault } from './usePlannedMinutesDefault';
 
 export type TaskForm = ZodForm<TaskFormValues, TaskFormResult>;
 
@@ -32,5 +33,7 @@ export function useTaskForm(task: Task | undefined, scheduleId: string | undefin
   const [defaultValues] = useState(() =>
     task ? toTaskFormValues(task) : createNewTaskValues(store.getState().data, scheduleId),
   );
-  return useZodForm(taskFormSchema, defaultValues);
+  const form = useZodForm(taskFormSchema, defaultValues);
+  usePlannedMinutesDefault(form, task === undefined);
+  return form;
 }
