@@ -13,6 +13,7 @@ export function emulateFontScale(fontScale: number): void {
   }
   const getDimensions = Dimensions.get.bind(Dimensions);
   Dimensions.get = dimension => Object.assign(getDimensions(dimension), { fontScale });
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;

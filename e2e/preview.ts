@@ -8,6 +8,8 @@ import { buildAppData } from '../test/builders';
 const TIME_ZONE = 'Europe/Berlin';
 /** The part of a phone's height that its keyboard covers. */
 const KEYBOARD_HEIGHT_RATIO = 0.4;
+/** An open sheet animates to the height of a resized viewport. */
+const RESIZE_TIMEOUT_MS = 900;
 
 export interface PreviewOptions {
   /** The local time at launch, as `YYYY-MM-DD HH:mm`. Defaults to a Thursday afternoon. */
@@ -68,5 +70,6 @@ export async function fillInput(page: Page, name: string, text: string): Promise
 export async function focusInputWithKeyboard(page: Page, name: string): Promise<void> {
   const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
   await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)) });
+  await page.waitForTimeout(RESIZE_TIMEOUT_MS);
   await page.getByRole('textbox', { name, exact: true }).click();
 }

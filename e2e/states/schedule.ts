@@ -4,6 +4,7 @@ import { TASK_COLORS, TASK_ICONS } from '../../src/domain/appearance';
 import { buildSchedule, buildTask, MONDAY, SATURDAY, THURSDAY } from '../../test/builders';
 import { clickButton, clickTab } from '../preview';
 import type { ScreenState } from '../screenState';
+import { waitForAnimations } from '../screenState';
 
 const LONG_PRESS_MS = 800;
 const LONG_TASK_NAME = 'Bach Partita No. 2 in D minor, Chaconne, slowly with a drone';
@@ -26,6 +27,7 @@ function openSchedule(page: Page): Promise<void> {
 async function openMenu(page: Page): Promise<void> {
   await openSchedule(page);
   await clickButton(page, 'Schedule options');
+  await waitForAnimations(page);
 }
 
 async function chooseMenuOption(page: Page, name: string): Promise<void> {

@@ -26,13 +26,18 @@ export const TODAY_STATES: ScreenState[] = [
     scenario: 'sample',
     async setUp(page) {
       await clickButton(page, 'Start Guitar');
-      await page.clock.fastForward('12:47');
+      await page.clock.fastForward('01:15:22');
       await clickButton(page, 'Minimise');
     },
   },
   {
     name: 'today-past-day',
     scenario: 'sample',
+    setUp: page => page.getByRole('radio', { name: /^Wednesday/ }).click(),
+  },
+  {
+    name: 'today-missed-day',
+    data: { tasks: [buildTask()] },
     setUp: page => page.getByRole('radio', { name: /^Wednesday/ }).click(),
   },
   {

@@ -28,7 +28,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     borderColor: colors.outlineVariant,
     boxShadow: shadows.floating,
   };
-  const selectTab = useCallback((name: keyof TabRoutes) => navigation.navigate(name), [navigation]);
+  const selectTab = useCallback(
+    (name: keyof TabRoutes) => {
+      const target = navigation.getState().routes.find(route => route.name === name)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
   usePreloadTabs(navigation);
 
   const renderTab = (name: keyof TabRoutes, icon: IconName) => (

@@ -81,6 +81,14 @@ describe('a break', () => {
     expect(screen.getByText('2-day streak')).toBeVisible();
   });
 
+  test('can be planned on a rest day', async () => {
+    await renderApp({ localTime: '2027-01-12 10:00', data: { tasks: [SPANISH] } });
+
+    await pressButton('Take a break');
+
+    expect(screen.getByRole('heading', { name: 'Days off' })).toBeVisible();
+  });
+
   test('that ends before it starts gets a field error and is not saved', async () => {
     const app = await renderApp({ data: { tasks: [GUITAR] } });
 

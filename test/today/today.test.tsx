@@ -163,6 +163,17 @@ describe('midnight', () => {
   });
 });
 
+describe('the toast of a tick', () => {
+  test('does not cover a screen that opens next', async () => {
+    await renderApp({ data: { tasks: [GUITAR, SPANISH] } });
+    await pressControl('checkbox', 'Guitar done');
+
+    await pressButton('Start Spanish');
+
+    expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
+  });
+});
+
 describe('the week strip', () => {
   const options = { localTime: '2027-01-12 10:00', data: { tasks: [SPANISH] } };
 
@@ -183,6 +194,15 @@ describe('the week strip', () => {
     await pressControl('checkbox', 'Spanish done');
 
     expect(screen.getByText('2-day streak')).toBeVisible();
+  });
+
+  test('pressing the Today tab returns from a selected day to today', async () => {
+    await renderApp(options);
+    await pressControl('radio', /^Monday 11 January/);
+
+    await openTab('Today');
+
+    expect(screen.getByRole('heading', { name: 'Tuesday' })).toBeVisible();
   });
 
   test('a future day cannot be ticked', async () => {

@@ -1,17 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SECONDS_PER_MINUTE } from '../../domain/dates';
 import { formatDuration, formatWeekday, formatWeekdays } from '../../domain/format';
 import type { Task } from '../../domain/schemas';
 import type { WeekdayPlan } from '../../domain/weekPlan';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SPACING } from '../../ui/theme/tokens';
-
-/** Above it, a duration beside the name would leave the name too little width. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface WeekdayTaskListProps {
   plan: WeekdayPlan;
@@ -22,7 +20,7 @@ interface WeekdayTaskListProps {
 export function WeekdayTaskList({ plan, onOpenTask, onRemoveTask }: WeekdayTaskListProps) {
   const weekStart = useAppStore(state => state.data.settings.weekStart);
   const { formatTime } = useTimeFormat();
-  const isDurationInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isDurationInline = !useIsNarrowScreen();
   const weekdayName = formatWeekday(plan.weekday, 'long');
   const isRestDay = plan.tasks.length === 0;
 

@@ -15,10 +15,12 @@ import { Icon } from '../../ui/Icon';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { CORNERS, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { describeDayMinutes, describeDayProgress, getDayHeadline } from './dayTexts';
 import { WeekStrip } from './WeekStrip';
 
 const RING_SIZE = 96;
+const MAX_HEADLINE_FONT_SCALE = 1.6;
 
 interface DaySummaryCardProps {
   dayPlan: DayPlan;
@@ -28,39 +30,51 @@ interface DaySummaryCardProps {
 export function DaySummaryCard({ dayPlan, onSelectDate }: DaySummaryCardProps) {
   const { colors } = useTheme();
   const today = useAppStore(state => state.today);
-  const { date, plannedTasks, doneCount, skippedTasks } = dayPlan;
+  const isLargeText = useIsLargeText();
+  const details = (
+    <>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {describeDayMinutes(dayPlan)}
+      </AppText>
+      <StreakPill today={today} />
+    </>
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <ProgressRing
-          size={RING_SIZE}
-          progress={getDayProgress(dayPlan)}
-          label={describeDayProgress(dayPlan, today)}
-        >
-          {plannedTasks.length > 0 ? (
-            <AppText
-              variant={plannedTasks.length < 10 ? 'title' : 'heading'}
-              maxFontSizeMultiplier={1}
-            >
-              {`${doneCount}/${plannedTasks.length}`}
-            </AppText>
-          ) : (
-            <Icon name={skippedTasks.length > 0 ? 'palm' : 'coffee'} size={32} color="primary" />
-          )}
-          <Celebration key={date} isActive={isDayComplete(dayPlan)} radius={RING_SIZE * 0.75} />
-        </ProgressRing>
+        <DayRing dayPlan={dayPlan} today={today} />
         <View style={styles.texts}>
-          <AppText variant="subheading">{getDayHeadline(dayPlan, today)}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {describeDayMinutes(dayPlan)}
+          <AppText variant="subheading" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+            {getDayHeadline(dayPlan, today)}
           </AppText>
-          <StreakPill today={today} />
+          {!isLargeText && details}
         </View>
       </View>
+      {isLargeText && <View style={styles.detailsBelow}>{details}</View>}
       <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />
-      <WeekStrip selectedDate={date} onSelectDate={onSelectDate} />
+      <WeekStrip selectedDate={dayPlan.date} onSelectDate={onSelectDate} />
     </Card>
+  );
+}
+
+function DayRing({ dayPlan, today }: { dayPlan: DayPlan; today: LocalDate }) {
+  const { date, plannedTasks, doneCount, skippedTasks } = dayPlan;
+  return (
+    <ProgressRing
+      size={RING_SIZE}
+      progress={getDayProgress(dayPlan)}
+      label={describeDayProgress(dayPlan, today)}
+    >
+      {plannedTasks.length > 0 ? (
+        <AppText variant={plannedTasks.length < 10 ? 'title' : 'heading'} maxFontSizeMultiplier={1}>
+          {`${doneCount}/${plannedTasks.length}`}
+        </AppText>
+      ) : (
+        <Icon name={skippedTasks.length > 0 ? 'palm' : 'coffee'} size={32} color="primary" />
+      )}
+      <Celebration key={date} isActive={isDayComplete(dayPlan)} radius={RING_SIZE * 0.75} />
+    </ProgressRing>
   );
 }
 
@@ -85,6 +99,7 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 18 },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  detailsBelow: { alignItems: 'flex-start', marginTop: SPACING.sm },
   divider: { height: 1, marginTop: SPACING.lg, marginBottom: SPACING.sm },
   streak: {
     flexDirection: 'row',

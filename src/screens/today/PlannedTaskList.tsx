@@ -33,7 +33,7 @@ export function PlannedTaskList({ dayPlan: { date, plannedTasks } }: { dayPlan: 
       } else if (result.outcome === 'ticked') {
         const { event } = result;
         store.getState().showToast({
-          message: `${formatDuration(event.durationSec)} of ${event.taskName} logged`,
+          message: `${formatDuration(event.durationSec)} logged`,
           action: {
             label: 'Add note',
             onPress: () =>

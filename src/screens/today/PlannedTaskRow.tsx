@@ -1,7 +1,8 @@
 import { memo } from 'react';
 
-import type { Task } from '../../domain/schemas';
+import type { Task, TimerSession } from '../../domain/schemas';
 import { useAppStore, useStoreApi } from '../../hooks/useAppStore';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
@@ -21,7 +22,8 @@ interface PlannedTaskRowProps {
 
 const SESSION_LABELS = { running: 'Running', paused: 'Paused', finished: 'Finished' };
 
-function TaskRow({
+/** Memoised, so a tick renders only its own row. */
+export const PlannedTaskRow = memo(function PlannedTaskRowContent({
   task,
   description,
   isDone,
@@ -33,11 +35,12 @@ function TaskRow({
   const sessionState = useAppStore(({ data: { session } }) =>
     canStart && session?.taskId === task.id ? session.state : null,
   );
+  const isNarrowScreen = useIsNarrowScreen();
   const sessionLabel = sessionState && SESSION_LABELS[sessionState];
 
   return (
     <ListRow
-      badge={task}
+      badge={isNarrowScreen ? undefined : task}
       title={task.name}
       subtitle={
         sessionLabel ? (
@@ -55,7 +58,7 @@ function TaskRow({
       longPress={{ label: 'More options', onPress: () => onOpenOptions(task.id) }}
       trailing={
         <>
-          {canStart && <TimerButton task={task} sessionState={sessionState} />}
+          {canStart && <PlayPauseButton task={task} sessionState={sessionState} />}
           {onTick ? (
             <TickBox
               label={`${task.name} done`}
@@ -75,22 +78,19 @@ function TaskRow({
       }
     />
   );
+});
+
+interface PlayPauseButtonProps {
+  task: Task;
+  /** Null unless the current session belongs to `task`. */
+  sessionState: TimerSession['state'] | null;
 }
 
-/** Memoised, so a tick renders only its own row. */
-export const PlannedTaskRow = memo(TaskRow);
-
-function TimerButton({
-  task,
-  sessionState,
-}: {
-  task: Task;
-  sessionState: keyof typeof SESSION_LABELS | null;
-}) {
+function PlayPauseButton({ task, sessionState }: PlayPauseButtonProps) {
   const navigation = useStackNavigation();
   const { startTimer, pauseTimer, resumeTimer } = useStoreApi().getState();
   const appearance = { variant: 'tonal', iconSize: 16, isFilled: true } as const;
-  const start = () => {
+  const handleStart = () => {
     startTimer(task.id);
     navigation.navigate('Timer', { taskId: task.id });
   };
@@ -105,5 +105,7 @@ function TimerButton({
       <IconButton {...appearance} icon="play" label={`Resume ${task.name}`} onPress={resumeTimer} />
     );
   }
-  return <IconButton {...appearance} icon="play" label={`Start ${task.name}`} onPress={start} />;
+  return (
+    <IconButton {...appearance} icon="play" label={`Start ${task.name}`} onPress={handleStart} />
+  );
 }

@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import type { LocalDate } from '../../domain/dates';
 import { getDayPlan } from '../../domain/dayPlan';
 import { formatDate } from '../../domain/format';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -16,16 +15,7 @@ import { PlannedTaskList } from './PlannedTaskList';
 import { RestDay } from './RestDay';
 import { SkippedTaskList } from './SkippedTaskList';
 import { UnplannedEventList } from './UnplannedEventList';
-
-/** The date that the screen shows. A selection ends when the date rolls over. */
-function useSelectedDate(today: LocalDate) {
-  const [selection, setSelection] = useState({ selectedOn: today, date: today });
-  const selectDate = useCallback(
-    (date: LocalDate) => setSelection({ selectedOn: today, date }),
-    [today],
-  );
-  return [selection.selectedOn === today ? selection.date : today, selectDate] as const;
-}
+import { useSelectedDate } from './useSelectedDate';
 
 export function TodayScreen() {
   const navigation = useStackNavigation();
@@ -59,11 +49,11 @@ export function TodayScreen() {
       <SkippedTaskList dayPlan={dayPlan} />
       <UnplannedEventList events={dayPlan.unplannedEvents} />
       {!isFirstRun && !hasPlannedTasks && <RestDay date={date} />}
-      {hasPlannedTasks && (
+      {!isFirstRun && (
         <Button
           variant="link"
           icon="palm"
-          label="Skip a task or take a break"
+          label={hasPlannedTasks ? 'Skip a task or take a break' : 'Take a break'}
           onPress={() => navigation.navigate('DaysOff', { date })}
         />
       )}

@@ -6,6 +6,7 @@ import { formatCount, formatDuration, formatInteger } from '../../domain/format'
 import { sumDurationSec } from '../../domain/summaries';
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
+const NO_BREAK_SPACE = '\u00a0';
 
 function toMinutes(totalSec: number): number {
   return Math.round(totalSec / SECONDS_PER_MINUTE);
@@ -20,7 +21,10 @@ function formatMinutesOfPlan(practisedSec: number, plannedMinutes: number): stri
   return `${practised} of ${formatInteger(plannedMinutes)} min`;
 }
 
-/** "19:30 · 4 min · 8 rounds", or "12:30 · 25 of 20 min" when the practised time differs. */
+/**
+ * "19:30 · 4 min · 8 rounds", or "12:30 · 25 of 20 min" when the practised time differs.
+ * It wraps only between its parts.
+ */
 export function describePlannedTask(
   { task, events }: PlannedTask,
   formatTime: (time: TimeOfDay) => string,
@@ -35,8 +39,9 @@ export function describePlannedTask(
       : `${task.plannedMinutes} min`,
     showsRounds && task.rounds && formatCount(task.rounds, 'round'),
   ]
-    .filter(Boolean)
-    .join(' · ');
+    .filter(part => typeof part === 'string')
+    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 export function getDayHeadline(dayPlan: DayPlan, today: LocalDate): string {
@@ -52,18 +57,18 @@ export function getDayHeadline(dayPlan: DayPlan, today: LocalDate): string {
   if (date === today) {
     return `${remaining} to go`;
   }
-  return date < today ? `${remaining} not ticked` : `${remaining} planned`;
+  return date < today ? `${remaining} not done` : `${remaining} coming up`;
 }
 
 export function describeDayMinutes({ plannedTasks }: DayPlan): string {
+  if (plannedTasks.length === 0) {
+    return 'Resting never breaks a streak';
+  }
   const plannedMinutes = plannedTasks.reduce(
     (minutes, { task }) => minutes + task.plannedMinutes,
     0,
   );
   const practisedSec = sumDurationSec(plannedTasks.flatMap(({ events }) => events));
-  if (plannedTasks.length === 0) {
-    return 'Resting never breaks a streak';
-  }
   return practisedSec > 0
     ? `${formatMinutesOfPlan(practisedSec, plannedMinutes)} practised`
     : `${formatInteger(plannedMinutes)} min planned`;
