@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildEvent, buildTask } from '../../test/builders';
-import { clickButton, clickTab, fillInput } from '../preview';
+import { clickButton, clickTab, fillInput, focusInputWithKeyboard } from '../preview';
 import type { ScreenState } from '../screenState';
 
 const LONG_NAME = 'Bach, Partita No. 2 in D minor: Chaconne, second half slowly';
@@ -23,6 +23,10 @@ const LONG_TEXT = {
     }),
     buildEvent({ date: '2027-01-14', taskName: 'Task without a record' }),
   ],
+};
+const MISSED_TASK = {
+  tasks: [buildTask(), buildTask({ name: 'Spanish' })],
+  events: [buildEvent({ date: '2027-01-13' })],
 };
 const DAYS_OFF = {
   tasks: [buildTask({ fromDate: '2027-01-01' })],
@@ -73,6 +77,11 @@ export const CALENDAR_STATES: ScreenState[] = [
       createSelectStep('Sunday 10 January'),
       createScrollStep('Nothing practised'),
     ),
+  },
+  {
+    name: 'calendar-missed-task',
+    data: MISSED_TASK,
+    setUp: createSetUp(selectWednesday, createScrollStep('Missed: Spanish')),
   },
   {
     name: 'calendar-future-day',
@@ -136,6 +145,11 @@ export const CALENDAR_STATES: ScreenState[] = [
     name: 'event-editor-edit',
     data: LONG_TEXT,
     setUp: createSetUp(createClickStep(/^Bach/)),
+  },
+  {
+    name: 'event-editor-keyboard',
+    data: ONE_ENTRY,
+    setUp: createSetUp(openGuitarEntry, page => focusInputWithKeyboard(page, 'Note')),
   },
   {
     name: 'event-editor-discard',

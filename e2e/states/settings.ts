@@ -85,6 +85,16 @@ const startTimer: Step = page =>
     start(data.tasks[0]?.id ?? '');
   });
 
+/** Today throws on a colour that the palette lacks. React reports that through `console.error`. */
+const causeRenderError: Step = page =>
+  page.evaluate(() => {
+    console.error = () => {};
+    const { store } = window.rondoPreview;
+    const { data } = store.getState();
+    const tasks = data.tasks.map(task => Object.assign({ ...task }, { color: 'unknown' }));
+    store.setState({ data: { ...data, tasks } });
+  });
+
 function reloadWithValue(key: string, value: string): Step {
   return async page => {
     await page.evaluate(
@@ -111,6 +121,11 @@ function createSettingsState(name: string, ...steps: Step[]): ScreenState {
   return createState(`settings-${name}`, openSettings, ...steps);
 }
 
+function createFreshInstallState(name: string, ...steps: Step[]): ScreenState {
+  return { ...createSettingsState(name, ...steps), scenario: undefined };
+}
+
+const pickBackupWithoutAwards = pickFile('history.json', { ...BACKUP, awards: [] });
 const pickBackup = pickFile('rondo-backup-2027-01-11.json', BACKUP);
 const confirmReplace: Step = page =>
   page.getByLabel('Replace your history?').getByRole('button', { name: 'Replace' }).click();
@@ -141,6 +156,10 @@ export const SETTINGS_STATES: ScreenState[] = [
   createSettingsState('import-preview-loop', pickFile('Loop Habits CSV.zip', buildSampleLoopZip())),
   createSettingsState('import-timer-running', startTimer, pickBackup),
   createSettingsState('import-confirmation', pickBackup, press('Replace')),
+  createSettingsState(
+    'import-read-failed',
+    setStoreState({ importState: { status: 'readFailed' } }),
+  ),
   createSettingsState('import-saving', setStoreState({ importState: { status: 'saving' } })),
   createSettingsState('import-refusal', pickFile('backup.json', INVALID_BACKUP)),
   createSettingsState(
@@ -151,6 +170,10 @@ export const SETTINGS_STATES: ScreenState[] = [
     confirmReplace,
   ),
   createSettingsState('import-done', pickBackup, press('Merge')),
+  createFreshInstallState('import-preview-fresh-install', pickBackup),
+  createFreshInstallState('import-awards', pickBackupWithoutAwards, press('Merge'), press('Done')),
+  createState('recovery-render-error', causeRenderError, scrollTo('Try again')),
+  createState('recovery-render-retry-failed', causeRenderError, press('Try again')),
   createState('recovery-unreadable', corruptMonth, scrollTo('Try again')),
   createState('recovery-retry-failed', corruptMonth, press('Try again')),
   createState('recovery-exported', corruptMonth, press(/^Export history/)),

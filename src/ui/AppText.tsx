@@ -1,6 +1,6 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { resolveColor, type ColorInput } from './theme/theme';
-import { TYPE_SCALE, type TextVariant } from './theme/typography';
+import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from './theme/typography';
 import { useTheme } from './theme/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -11,9 +11,6 @@ export interface AppTextProps extends TextProps {
   /** Exposes the text as a heading to screen readers. */
   isHeader?: boolean;
 }
-
-/** These sizes already fill the timer ring, so they ignore the system text size. */
-const UNSCALED_VARIANTS: TextVariant[] = ['clockHero', 'clockLarge', 'clockMedium'];
 
 /** Text in one of the styles of `TYPE_SCALE`. */
 export function AppText({
@@ -28,7 +25,7 @@ export function AppText({
   return (
     <Text
       role={isHeader ? 'heading' : undefined}
-      maxFontSizeMultiplier={UNSCALED_VARIANTS.includes(variant) ? 1 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[TYPE_SCALE[variant], { color: resolveColor(colors, color), textAlign: align }, style]}
     />

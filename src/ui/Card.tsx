@@ -13,7 +13,7 @@ interface BaseProps {
   children: ReactNode;
 }
 
-type PressProps = Pick<PressableScaleProps, 'label' | 'onPress' | 'longPress'>;
+type PressProps = Pick<PressableScaleProps, 'label' | 'onPress'>;
 type StaticProps = { [Key in keyof PressProps]?: undefined };
 
 /** A raised surface. With `onPress` and `label` the whole card is one button. */

@@ -31,7 +31,7 @@ export function Celebration({ isActive, radius }: CelebrationProps) {
 }
 
 /** Plays once, when it mounts. */
-export function ConfettiBurst({ radius }: { radius: number }) {
+function ConfettiBurst({ radius }: { radius: number }) {
   const { taskColors } = useTheme();
   const progress = useSharedValue(0);
   const burstStyle = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { PressableScale } from './PressableScale';
 import { CORNERS, MIN_TARGET_SIZE, SPACING } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
@@ -15,7 +15,6 @@ interface ChipProps {
   icon?: IconName;
   /** Replaces `label` as the accessible name. */
   accessibleName?: string;
-  longPress?: PressableScaleProps['longPress'];
 }
 
 /** A filter pill, 36 high inside a touch target of 44. */
@@ -26,7 +25,6 @@ export function Chip({
   isMuted = false,
   icon,
   accessibleName = label,
-  longPress,
 }: ChipProps) {
   const { colors } = useTheme();
   const unselectedTextColor = isMuted ? 'onSurfaceVariant' : 'onSurface';
@@ -41,7 +39,6 @@ export function Chip({
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      longPress={longPress}
       style={styles.target}
     >
       <View style={[styles.pill, pillColors]}>
@@ -55,7 +52,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { CORNERS, SPACING } from './theme/tokens';
+import { MAX_OVERLAY_TITLE_SCALE } from './theme/typography';
 import { useOverlayPresence } from './useOverlayPresence';
 
 const FADE_IN = FadeIn.duration(150);
@@ -19,12 +20,10 @@ interface ConfirmDialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
-  /** `null` omits the cancel button. */
-  cancelLabel?: string | null;
+  cancelLabel?: string;
   /** Does not close the dialog; the parent sets `isVisible`. */
   onConfirm: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
   /** Shown above the buttons, such as a `FormInput`. */
   children?: ReactNode;
 }
@@ -52,6 +51,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   );
 }
 
+/** The text scrolls when it overflows; the buttons stay in view. */
 function DialogBody({
   title,
   message,
@@ -60,55 +60,48 @@ function DialogBody({
   onConfirm,
   onDismiss,
   isDestructive = false,
-  isLoading,
   children,
 }: ConfirmDialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const maxHeight = useWindowDimensions().height - keyboardHeight - top - bottom - SPACING.xxl;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      style={{ maxHeight }}
-      contentContainerStyle={styles.content}
-    >
-      <AppText variant="heading" isHeader>
-        {title}
-      </AppText>
-      {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
-      {children}
+    <View style={{ maxHeight }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <AppText variant="heading" isHeader maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}>
+          {title}
+        </AppText>
+        {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
+        {children}
+      </ScrollView>
       <View style={styles.actions}>
-        {cancelLabel !== null && (
-          <Button
-            variant="outlined"
-            label={cancelLabel}
-            onPress={onDismiss}
-            style={styles.action}
-          />
-        )}
+        <Button variant="outlined" label={cancelLabel} onPress={onDismiss} style={styles.action} />
         <Button
           variant={isDestructive ? 'dangerFilled' : 'filled'}
           label={confirmLabel}
-          isLoading={isLoading}
           onPress={onConfirm}
           style={styles.action}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { flex: 1 },
   dialog: { marginHorizontal: SPACING.xl, marginVertical: 0, borderRadius: CORNERS.sheet },
-  content: { gap: SPACING.md, padding: SPACING.xl },
+  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.sm },
   // Buttons whose labels do not fit side by side wrap, with the confirm button on top.
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
+    padding: SPACING.xl,
+    paddingTop: SPACING.md,
   },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
 });

@@ -11,10 +11,7 @@ import { useUiServices } from './uiServices';
 interface DateTimeInputProps
   extends
     Omit<FieldButtonProps, 'onPress' | 'icon'>,
-    Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate' | 'onChange'> {
-  /** The picker's initial value while `value` is null. Defaults to 09:00, or to a date bound. */
-  initialValue?: string;
-}
+    Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate' | 'onChange'> {}
 
 const DEFAULT_TIME = '09:00';
 
@@ -22,7 +19,6 @@ const DEFAULT_TIME = '09:00';
 export function DateTimeInput({
   mode,
   value,
-  initialValue,
   minimumDate,
   maximumDate,
   onChange,
@@ -37,11 +33,9 @@ export function DateTimeInput({
     mode === 'time' ? formatTimeOfDay(text, is24Hour) : formatDate(text, 'long');
   const openPicker = () => {
     const defaultValue = mode === 'time' ? DEFAULT_TIME : (minimumDate ?? maximumDate);
-    const startValue = value ?? initialValue ?? defaultValue;
+    const startValue = value ?? defaultValue;
     if (startValue === undefined) {
-      throw new TypeError(
-        'initialValue, minimumDate or maximumDate is required when value is null',
-      );
+      throw new TypeError('minimumDate or maximumDate is required when a date value is null');
     }
     setDraftValue(startValue);
   };

@@ -20,7 +20,6 @@ export interface FieldButtonProps {
   /** While there is a value, replaces the icon with a button named `Clear <label>`. */
   onClear?: () => void;
   error?: string;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +34,6 @@ export function FieldButton({
   onPress,
   onClear,
   error,
-  isDisabled,
   style,
 }: FieldButtonProps) {
   const boxStyle = useFieldBoxStyle({ hasError: Boolean(error) });
@@ -50,7 +48,6 @@ export function FieldButton({
         <PressableScale
           role="button"
           label={`${label}, ${value ?? placeholder}`}
-          disabled={isDisabled}
           onPress={handlePress}
           pressedScale={0.98}
           style={[styles.button, !isClearable && styles.endPadding]}
@@ -90,6 +87,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     minHeight: FIELD_HEIGHT - 2,
     paddingLeft: FIELD_PADDING,
+    paddingVertical: 2,
   },
   endPadding: { paddingRight: FIELD_PADDING },
   value: { flex: 1 },

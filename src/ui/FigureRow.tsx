@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { CORNERS, SPACING } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
+import { useIsLargeText } from './useIsLargeText';
 
 interface FigureRowProps {
   /** Each figure has the accessible name `<label>: <value>`. */
@@ -14,6 +15,7 @@ interface FigureRowProps {
 /** Columns of a value over its label, which wrap when the text is large. */
 export function FigureRow({ figures, hasPanel = false, style }: FigureRowProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[
@@ -28,7 +30,7 @@ export function FigureRow({ figures, hasPanel = false, style }: FigureRowProps) 
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles.figure}
+          style={[styles.figure, isLargeText && styles.halfWidth]}
         >
           <AppText variant="heading">{value}</AppText>
           <AppText variant="label">{label}</AppText>
@@ -42,4 +44,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   panel: { paddingHorizontal: SPACING.sm, paddingVertical: 14, borderRadius: CORNERS.control },
   figure: { flexGrow: 1, alignItems: 'center', minWidth: '18%' },
+  halfWidth: { minWidth: '47%' },
 });

@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { FieldGroup } from './FieldGroup';
 import { Icon, type IconName } from './Icon';
 import { FIELD_HEIGHT, SPACING } from './theme/tokens';
-import { TYPE_SCALE } from './theme/typography';
+import { MAX_FONT_SCALE, TYPE_SCALE } from './theme/typography';
 import { useTheme } from './theme/useTheme';
 import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';
 
@@ -78,7 +78,7 @@ export function InputBox({
           inputMode={isNumeric ? 'numeric' : undefined}
           selectTextOnFocus={isNumeric}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.brand}
           cursorColor={colors.primary}

@@ -6,14 +6,13 @@ import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { RowContent, type RowContentProps } from './RowContent';
 import { SPACING } from './theme/tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends RowContentProps {
   /** Text before the chevron: bold on a card, muted in a group. */
   value?: string;
   /** Controls at the end of the row, outside its pressable area. */
   trailing?: ReactNode;
-  /** Defaults to true for a pressable row without `trailing`. */
-  hasChevron?: boolean;
   /** Omits the row's own card, for use inside `<Card padding="rows">` or a sheet. */
   isGrouped?: boolean;
   isHighlighted?: boolean;
@@ -30,7 +29,6 @@ export function ListRow({
   value,
   trailing,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing,
   isGrouped = false,
   isHighlighted,
   isDisabled,
@@ -41,20 +39,23 @@ export function ListRow({
 }: ListRowProps) {
   const textParts = [contentProps.title, contentProps.subtitle, value];
   const mainStyle = [styles.main, isGrouped ? styles.groupedMain : styles.cardMain];
+  const isValueBelow = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText
+      variant={isGrouped ? 'caption' : 'captionStrong'}
+      color={isGrouped ? 'onSurfaceVariant' : 'onSurface'}
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      <RowContent {...contentProps} badgeSize={isGrouped ? 36 : 40} />
-      {value !== undefined && (
-        <AppText
-          variant={isGrouped ? 'caption' : 'captionStrong'}
-          color={isGrouped ? 'onSurfaceVariant' : 'onSurface'}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
-      {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
+      <RowContent {...contentProps} badgeSize={isGrouped ? 36 : 40}>
+        {isValueBelow && valueText}
+      </RowContent>
+      {!isValueBelow && valueText}
+      {onPress && !trailing && <Icon name="chevron-right" color="onSurfaceVariant" />}
     </>
   );
   const row = (
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   cardMain: { minHeight: 66, paddingLeft: 14, paddingVertical: SPACING.md },
   groupedMain: { minHeight: 54, paddingVertical: SPACING.sm },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

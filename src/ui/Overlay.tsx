@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useIsTopOverlay } from './OverlayHost';
 import { useTheme } from './theme/useTheme';
+import { useAnnouncement } from './useAnnouncement';
 import { OVERLAY_TRANSITION_MS } from './useOverlayPresence';
 
 interface OverlayProps {
@@ -26,6 +27,9 @@ export function Overlay({ isVisible, label, onRequestClose, children }: OverlayP
   const scrimOpacity = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.get() }));
   const keyboardStyle = useAnimatedStyle(() => ({ marginBottom: -keyboardOffset.get() }));
+
+  // Neither platform announces a modal layer that is not a native window.
+  useAnnouncement(isVisible ? label : undefined);
 
   // A layout effect runs before the portal mounts its content, so `autoFocus` there still works.
   useLayoutEffect(() => {

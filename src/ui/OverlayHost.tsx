@@ -38,13 +38,22 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** Adds the caller to the host's stack while `isVisible`, and returns whether it is on top. */
-export function useIsTopOverlay(isVisible: boolean): boolean {
+function useOverlayStack(): OverlayStack {
   const stack = useContext(OverlayStackContext);
   if (!stack) {
-    throw new Error('useIsTopOverlay must be called inside OverlayHost');
+    throw new Error('useOverlayStack must be called inside OverlayHost');
   }
-  const { overlayIds, setOverlayIds } = stack;
+  return stack;
+}
+
+/** Returns whether a sheet or dialog covers the host's children. */
+export function useHasOverlay(): boolean {
+  return useOverlayStack().overlayIds.length > 0;
+}
+
+/** Adds the caller to the host's stack while `isVisible`, and returns whether it is on top. */
+export function useIsTopOverlay(isVisible: boolean): boolean {
+  const { overlayIds, setOverlayIds } = useOverlayStack();
   const overlayId = useId();
 
   useEffect(() => {

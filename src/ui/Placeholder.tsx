@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { TaskColor } from '../domain/appearance';
 import { AppText } from './AppText';
@@ -18,7 +17,6 @@ interface PlaceholderProps {
   /** A smaller form, for an empty section of a screen. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** An empty or error state: an illustration, an explanation and the next step. */
@@ -30,7 +28,6 @@ export function Placeholder({
   action,
   isCompact = false,
   style,
-  children,
 }: PlaceholderProps) {
   const { colors, taskColors } = useTheme();
   const isBrandColor = color === 'teal';
@@ -60,7 +57,6 @@ export function Placeholder({
         </AppText>
       )}
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </View>
   );
 }

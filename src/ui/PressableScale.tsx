@@ -1,10 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
   type Role,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 import Animated, {
@@ -36,7 +35,6 @@ export interface PressableScaleProps extends Omit<PressableProps, ReplacedProps>
   /** `opacity` and `transform` are set by the press animation. */
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
-  ref?: Ref<View>;
 }
 
 /** The base of every control: it shrinks and dims while pressed. Do not nest one in another. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { TaskBadge, type BadgeAppearance } from './TaskBadge';
 import type { ColorInput } from './theme/theme';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowContentProps {
   badge?: BadgeAppearance;
@@ -12,7 +13,14 @@ export interface RowContentProps {
   subtitle?: ReactNode;
 }
 
-/** The badge and text of a row. The parent lays them out horizontally. */
+interface RowLayoutProps {
+  badgeSize: number;
+  titleVariant?: 'bodyStrong' | 'body';
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+/** The badge and text of a row. The parent lays them out horizontally. Large text hides the badge. */
 export function RowContent({
   badge,
   badgeSize,
@@ -20,10 +28,14 @@ export function RowContent({
   titleColor,
   titleVariant = 'bodyStrong',
   subtitle,
-}: RowContentProps & { badgeSize: number; titleVariant?: 'bodyStrong' | 'body' }) {
+  children,
+}: RowContentProps & RowLayoutProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {badge && <TaskBadge color={badge.color} icon={badge.icon} size={badgeSize} />}
+      {badge && !isLargeText && (
+        <TaskBadge color={badge.color} icon={badge.icon} size={badgeSize} />
+      )}
       <View style={styles.text}>
         <AppText variant={titleVariant} color={titleColor}>
           {title}
@@ -35,6 +47,7 @@ export function RowContent({
         ) : (
           subtitle
         )}
+        {children}
       </View>
     </>
   );

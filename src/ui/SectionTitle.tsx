@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { SPACING } from './theme/tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SectionTitleProps {
   title: string;
@@ -16,6 +17,8 @@ interface SectionTitleProps {
 
 /** The heading of a section or a card. */
 export function SectionTitle({ title, detail, hint, action, style }: SectionTitleProps) {
+  // Large text wraps `detail` to its own line, where a dot would lead.
+  const separator = useIsLargeText() ? '' : '· ';
   return (
     <View style={[styles.row, style]}>
       <View style={styles.heading}>
@@ -23,7 +26,7 @@ export function SectionTitle({ title, detail, hint, action, style }: SectionTitl
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">{`· ${detail}`}</AppText>
+          <AppText variant="caption" color="onSurfaceVariant">{`${separator}${detail}`}</AppText>
         )}
       </View>
       {hint !== undefined && (

@@ -43,7 +43,10 @@ export function SegmentedButtons<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.target, !isCompact && styles.stretched]}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.brand }]}>
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && { backgroundColor: colors.brand }]}
+            >
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'onBrand' : 'onSurfaceVariant'}

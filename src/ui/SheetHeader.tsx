@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { TaskBadge, type BadgeAppearance } from './TaskBadge';
 import { SPACING } from './theme/tokens';
+import { MAX_OVERLAY_TITLE_SCALE } from './theme/typography';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SheetHeaderProps {
   title: string;
@@ -11,11 +13,12 @@ interface SheetHeaderProps {
 
 /** The heading of a sheet. `Sheet` renders it when given a `title`. */
 export function SheetHeader({ title, subtitle, badge }: SheetHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
-      {badge && <TaskBadge color={badge.color} icon={badge.icon} size={48} />}
+      {badge && !isLargeText && <TaskBadge color={badge.color} icon={badge.icon} size={48} />}
       <View style={styles.text}>
-        <AppText variant="heading" isHeader>
+        <AppText variant="heading" isHeader maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}>
           {title}
         </AppText>
         {subtitle !== undefined && (

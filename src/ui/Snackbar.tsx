@@ -1,19 +1,20 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { CORNERS, GUTTER, MIN_TARGET_SIZE, SPACING } from './theme/tokens';
 import { TYPE_SCALE } from './theme/typography';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 7000;
+/** A toast covers the screen's content, so its text grows less than that content. */
+const MAX_TOAST_FONT_SCALE = 1.5;
 
 interface SnackbarProps {
   message: string;
   tone?: 'info' | 'error';
-  /** Defaults to an alert icon for an error. */
-  icon?: IconName;
   actionLabel?: string;
   onAction?: () => void;
   /** Called after the timeout, and after `onAction`. */
@@ -26,18 +27,15 @@ interface SnackbarProps {
 export function Snackbar({
   message,
   tone = 'info',
-  icon = tone === 'error' ? 'circle-alert' : undefined,
   actionLabel,
   onAction,
   onDismiss,
   bottomOffset,
 }: SnackbarProps) {
-  useEffect(() => {
-    // Paper's live region is announced on Android only.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  // Paper's live region is announced on Android only.
+  useAnnouncement(Platform.OS === 'ios' ? message : undefined);
+  const isLargeText = useIsLargeText();
+  const isError = tone === 'error';
 
   const action =
     actionLabel === undefined
@@ -47,19 +45,26 @@ export function Snackbar({
           onPress: () => onAction?.(),
           labelStyle: TYPE_SCALE.bodyStrong,
           contentStyle: styles.action,
+          maxFontSizeMultiplier: MAX_TOAST_FONT_SCALE,
         };
   return (
     <PaperSnackbar
       visible
       action={action}
-      duration={action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS}
+      duration={action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS}
       onDismiss={onDismiss}
       wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
-      style={styles.snackbar}
+      style={[styles.snackbar, isLargeText && styles.stacked]}
+      contentStyle={isLargeText && [styles.stackedContent, action && styles.contentAboveAction]}
     >
       <View style={styles.content}>
-        {icon && <Icon name={icon} color={tone === 'error' ? 'inverseError' : 'inversePrimary'} />}
-        <AppText variant="bodyMedium" color="inverseOnSurface" style={styles.message}>
+        {isError && <Icon name="circle-alert" color="inverseError" />}
+        <AppText
+          variant="bodyMedium"
+          color="inverseOnSurface"
+          maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>
@@ -70,6 +75,10 @@ export function Snackbar({
 const styles = StyleSheet.create({
   wrapper: { paddingBottom: 0 },
   snackbar: { marginHorizontal: GUTTER, borderRadius: CORNERS.control },
+  // The action goes below the message, which then has the whole width.
+  stacked: { flexDirection: 'column' },
+  stackedContent: { flex: -1 },
+  contentAboveAction: { marginBottom: 0 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   message: { flex: 1 },
   action: { minHeight: MIN_TARGET_SIZE },

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import type { ColorInput } from './theme/theme';
 import { MIN_TARGET_SIZE, SPACING } from './theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from './theme/typography';
 
 const BACK_BUTTONS = {
   back: { icon: 'chevron-left', label: 'Back' },
@@ -13,6 +14,8 @@ const BACK_BUTTONS = {
 
 export interface StackHeaderProps {
   title?: string;
+  /** Keeps the title to one short line, which leaves room for two actions. */
+  isTitleCompact?: boolean;
   /** Selects the icon and the accessible name: "Back", "Close" or "Minimise". */
   backKind?: keyof typeof BACK_BUTTONS;
   onBack: () => void;
@@ -23,6 +26,7 @@ export interface StackHeaderProps {
 /** A back button, a centred title and actions. */
 export function StackHeader({
   title,
+  isTitleCompact = false,
   backKind = 'back',
   onBack,
   actions,
@@ -45,9 +49,9 @@ export function StackHeader({
           color={color}
           align="center"
           isHeader
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
+          numberOfLines={isTitleCompact ? 1 : 2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={[styles.title, isTitleCompact && styles.compactTitle]}
         >
           {title}
         </AppText>
@@ -67,4 +71,5 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', minWidth: MIN_TARGET_SIZE },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, maxWidth: '60%' },
+  compactTitle: { maxWidth: '40%' },
 });

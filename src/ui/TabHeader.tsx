@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { GUTTER, SPACING } from './theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from './theme/typography';
 
 export interface TabHeaderProps {
   title: string;
@@ -15,11 +16,15 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="title" isHeader maxFontSizeMultiplier={1.4}>
+        <AppText variant="title" isHeader maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

@@ -74,6 +74,7 @@ export function TimerDial({
         >
           <AppText
             variant="clockHero"
+            maxFontSizeMultiplier={1}
             color={palette.text}
             style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) }}
           >

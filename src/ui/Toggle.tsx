@@ -8,17 +8,15 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** A switch without visible text, as high as an input. */
-export function Toggle({ label, value, onChange, isDisabled }: ToggleProps) {
+export function Toggle({ label, value, onChange }: ToggleProps) {
   return (
     <PressableScale
       role="switch"
       label={label}
       aria-checked={value}
-      disabled={isDisabled}
       haptic="selection"
       onPress={() => onChange(!value)}
       style={styles.target}

@@ -13,18 +13,16 @@ interface ToggleRowProps {
   badge?: BadgeAppearance;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** A row that is one switch as a whole. */
-export function ToggleRow({ title, subtitle, badge, value, onChange, isDisabled }: ToggleRowProps) {
+export function ToggleRow({ title, subtitle, badge, value, onChange }: ToggleRowProps) {
   return (
     <PressableScale
       role="switch"
       label={title}
       accessibilityHint={subtitle}
       aria-checked={value}
-      disabled={isDisabled}
       haptic="selection"
       onPress={() => onChange(!value)}
       pressedScale={1}

@@ -2,7 +2,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -46,7 +45,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import Layers from 'lucide-react-native/icons/layers';
-import List from 'lucide-react-native/icons/list';
 import Medal from 'lucide-react-native/icons/medal';
 import Mic from 'lucide-react-native/icons/mic';
 import Minus from 'lucide-react-native/icons/minus';
@@ -79,7 +77,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -92,7 +89,6 @@ export const ICONS = {
   alert: TriangleAlert,
   archive: Archive,
   'archive-restore': ArchiveRestore,
-  'arrow-down': ArrowDown,
   'arrow-up': ArrowUp,
   bell: Bell,
   'bell-off': BellOff,
@@ -136,7 +132,6 @@ export const ICONS = {
   info: Info,
   languages: Languages,
   layers: Layers,
-  list: List,
   medal: Medal,
   mic: Mic,
   minus: Minus,
@@ -168,7 +163,6 @@ export const ICONS = {
   timer: Timer,
   trash: Trash2,
   trophy: Trophy,
-  undo: Undo2,
   vibrate: Vibrate,
   volume: Volume2,
   'volume-off': VolumeX,

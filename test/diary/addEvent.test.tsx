@@ -32,6 +32,29 @@ test("an entry on a past day takes its task's planned time and minutes", async (
   expect(screen.getByRole('button', { name: 'Spanish, 07:30, 15 min' })).toBeVisible();
 });
 
+test('a task that was missed on a past day is logged in two taps', async () => {
+  const events = [buildEvent({ date: '2027-01-11' })];
+  await renderCalendar({
+    localTime: '2027-01-12 10:00',
+    data: { tasks: [GUITAR, SPANISH], events },
+  });
+  await selectDay('Monday 11 January');
+
+  await pressButton(/^Missed: Spanish/);
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Spanish, 07:30, 15 min' })).toBeVisible();
+});
+
+test('an empty past day opens an entry for its first planned task', async () => {
+  await renderCalendar({ localTime: '2027-01-12 10:00', data: { tasks: [GUITAR, SPANISH] } });
+  await selectDay('Monday 11 January');
+
+  await pressButton(/^Nothing practised/);
+
+  expect(screen.getByRole('button', { name: 'Task, Spanish' })).toBeVisible();
+});
+
 test('an entry with a picked date and time survives a restart', async () => {
   const app = await renderEditor([GUITAR]);
   await pickDateTime(/^Date, /, '2026-07-01');

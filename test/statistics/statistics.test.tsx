@@ -63,7 +63,7 @@ test('a total below one minute shows as seconds', async () => {
 test('a fresh install offers to add a task', async () => {
   await renderStatistics();
 
-  await pressButton('Add a task');
+  await pressButton('Add task');
 
   expect(screen.getByLabelText('Planned minutes')).toBeOnTheScreen();
 });

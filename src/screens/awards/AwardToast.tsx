@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
 import { TASK_COLORS } from '../../domain/appearance';
-import type { AwardCode, AwardDefinition } from '../../domain/awards';
+import type { AwardCode } from '../../domain/awards';
 import { AppText } from '../../ui/AppText';
 import { AWARD_GRADIENTS } from '../../ui/theme/taskColors';
 import { CORNERS, GUTTER, SPACING, SPRINGS } from '../../ui/theme/tokens';
@@ -49,23 +49,27 @@ function BurstDots() {
 }
 
 interface AwardToastProps {
-  award: AwardDefinition;
-  /** Called after the timeout, or on unmount once the award has been announced. */
-  onDismiss: (code: AwardCode) => void;
+  /** Selects the medal. */
+  code: AwardCode;
+  label: string;
+  title: string;
+  /** Called after the timeout, or on unmount once the toast has been announced. */
+  onDismiss: () => void;
 }
 
 /**
  * Touches pass through it. Under reduced motion Reanimated jumps each value to its end, and also
  * skips `withDelay`, so the timing uses timeouts.
  */
-export function AwardToast({ award, onDismiss }: AwardToastProps) {
+export function AwardToast({ code, label, title, onDismiss }: AwardToastProps) {
   const { colors, shadows } = useTheme();
   const { top: topInset } = useSafeAreaInsets();
   const haptics = useHaptics();
   const visibility = useSharedValue(0);
   const medalScale = useSharedValue(0.5);
   const burstProgress = useSharedValue(0);
-  const message = `Award earned: ${award.title}`;
+  const dismissToast = useEffectEvent(onDismiss);
+  const message = `${label}: ${title}`;
 
   useEffect(() => {
     let isAnnounced = false;
@@ -83,15 +87,15 @@ export function AwardToast({ award, onDismiss }: AwardToastProps) {
         () => visibility.set(withTiming(0, { duration: EXIT_DURATION_MS })),
         AWARD_TOAST_DURATION_MS - EXIT_DURATION_MS,
       ),
-      setTimeout(() => onDismiss(award.code), AWARD_TOAST_DURATION_MS),
+      setTimeout(() => dismissToast(), AWARD_TOAST_DURATION_MS),
     ];
     return () => {
       timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
       if (isAnnounced) {
-        onDismiss(award.code);
+        dismissToast();
       }
     };
-  }, [award.code, burstProgress, haptics, medalScale, message, onDismiss, visibility]);
+  }, [burstProgress, haptics, medalScale, message, visibility]);
 
   const toastStyle = useAnimatedStyle(() => ({
     opacity: visibility.get(),
@@ -117,15 +121,15 @@ export function AwardToast({ award, onDismiss }: AwardToastProps) {
             <BurstDots />
           </Animated.View>
           <Animated.View style={medalStyle}>
-            <AwardMedal code={award.code} size={MEDAL_SIZE} />
+            <AwardMedal code={code} size={MEDAL_SIZE} />
           </Animated.View>
         </View>
         <View style={styles.text}>
           <AppText variant="label" color="inversePrimary" maxFontSizeMultiplier={1.5}>
-            Award earned
+            {label}
           </AppText>
           <AppText variant="subheading" color="inverseOnSurface" maxFontSizeMultiplier={1.5}>
-            {award.title}
+            {title}
           </AppText>
         </View>
       </Animated.View>

@@ -1,11 +1,38 @@
 import { AWARD_DEFINITIONS } from '../../domain/awards';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useHasOverlay } from '../../ui/OverlayHost';
 import { AwardToast } from './AwardToast';
 
-/** Shows the pending awards one at a time, oldest first. */
+/** More pending awards than this, as after an import, share one toast. */
+const MAX_QUEUED_TOAST_COUNT = 3;
+
+/** Shows the pending awards one at a time, oldest first. They wait while a sheet covers them. */
 export function AwardToastHost() {
-  const code = useAppStore(state => state.pendingAwardCodes[0]);
+  const pendingCodes = useAppStore(state => state.pendingAwardCodes);
   const dismissAwardToast = useAppStore(state => state.dismissAwardToast);
-  const award = AWARD_DEFINITIONS.find(definition => definition.code === code);
-  return award && <AwardToast key={award.code} award={award} onDismiss={dismissAwardToast} />;
+  const hasOverlay = useHasOverlay();
+  const award = AWARD_DEFINITIONS.find(({ code }) => code === pendingCodes[0]);
+  if (!award || hasOverlay) {
+    return null;
+  }
+  if (pendingCodes.length > MAX_QUEUED_TOAST_COUNT) {
+    return (
+      <AwardToast
+        key={pendingCodes.join()}
+        code={award.code}
+        label={`${pendingCodes.length} awards earned`}
+        title="See them in Statistics"
+        onDismiss={() => pendingCodes.forEach(code => dismissAwardToast(code))}
+      />
+    );
+  }
+  return (
+    <AwardToast
+      key={award.code}
+      code={award.code}
+      label="Award earned"
+      title={award.title}
+      onDismiss={() => dismissAwardToast(award.code)}
+    />
+  );
 }

@@ -11,12 +11,12 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { PressableScale } from '../../ui/PressableScale';
 import { GUTTER, SPACING } from '../../ui/theme/tokens';
+import { MAX_HEADER_FONT_SCALE } from '../../ui/theme/typography';
 
 /** The gutters, the three buttons and the title's chevron. */
 const RESERVED_WIDTH = 194;
 /** An upper bound on the mean width of a title's characters, at the default text size. */
 const TITLE_CHARACTER_WIDTH = 14.5;
-const MAX_FONT_SCALE = 1.4;
 
 interface CalendarHeaderProps {
   month: MonthKey;
@@ -38,9 +38,10 @@ export function CalendarHeader({
   const fullTitle = formatDate(firstDate, 'monthYear');
   const getFittingScale = (text: string) =>
     (width - RESERVED_WIDTH) / (text.length * TITLE_CHARACTER_WIDTH);
-  const isFullTitleFitting = getFittingScale(fullTitle) >= Math.min(fontScale, MAX_FONT_SCALE);
+  const isFullTitleFitting =
+    getFittingScale(fullTitle) >= Math.min(fontScale, MAX_HEADER_FONT_SCALE);
   const title = isFullTitleFitting ? fullTitle : formatDate(firstDate, 'shortMonthYear');
-  const maxTitleScale = clamp(getFittingScale(title), { min: 1, max: MAX_FONT_SCALE });
+  const maxTitleScale = clamp(getFittingScale(title), { min: 1, max: MAX_HEADER_FONT_SCALE });
 
   return (
     <View style={styles.header} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
@@ -63,7 +64,7 @@ export function CalendarHeader({
           </AppText>
           <Icon name="chevron-down" size={16} color="onSurfaceVariant" strokeWidth={2.4} />
         </View>
-        <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={maxTitleScale}>
           {subtitle}
         </AppText>
       </PressableScale>

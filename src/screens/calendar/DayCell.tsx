@@ -43,7 +43,9 @@ export const DayCell = memo(function DayCellContent({
       style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
       <View style={[styles.ring, isSelected && { borderColor: colors.onSurface }]}>
+        {/* Android drops the corner radius of a flattened view that gains a background later. */}
         <View
+          collapsable={false}
           style={[
             styles.circle,
             { backgroundColor: shade?.background },

@@ -6,7 +6,7 @@ import type { DayPlan } from '../../domain/dayPlan';
 import { getDayPlan } from '../../domain/dayPlan';
 import { formatDate, formatDateRange, formatDuration } from '../../domain/format';
 import { coversDate } from '../../domain/plannedDays';
-import type { PracticeEvent, SkipPeriod } from '../../domain/schemas';
+import type { PracticeEvent, SkipPeriod, Task } from '../../domain/schemas';
 import { sumDurationSec } from '../../domain/summaries';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePracticeData } from '../../hooks/usePracticeData';
@@ -15,12 +15,14 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 
+const ADD_ENTRY_HINT = 'Forgot to log it? Add an entry.';
+
 interface DayOverviewProps {
   date: LocalDate;
   events: PracticeEvent[];
 }
 
-/** What precedes a day's events: its title, why it is a day off, and the empty state. */
+/** What precedes a day's events: its title, why it is a day off, and what is missing. */
 export function DayOverview({ date, events }: DayOverviewProps) {
   const navigation = useStackNavigation();
   const data = usePracticeData();
@@ -29,10 +31,13 @@ export function DayOverview({ date, events }: DayOverviewProps) {
   const dayPlan = useMemo(() => getDayPlan(data, date), [data, date]);
   const dayOff = describeDayOff(dayPlan, data.skipPeriods, today);
   const hasEvents = events.length > 0;
+  const missedTasks = date < today ? listMissedTasks(dayPlan) : [];
   const addAction = {
     label: 'Add entry',
     onPress: () => navigation.navigate('EventEditor', { date }),
   };
+  const addMissedEntry = () =>
+    navigation.navigate('EventEditor', { date, taskId: missedTasks[0]?.id });
 
   return (
     <View style={styles.overview}>
@@ -55,11 +60,32 @@ export function DayOverview({ date, events }: DayOverviewProps) {
           badge={{ icon: isFuture ? 'calendar' : 'notebook-pen', color: 'slate' }}
           title={isFuture ? 'Still to come' : 'Nothing practised'}
           subtitle={describeEmptyDay(dayPlan, isFuture)}
+          onPress={isFuture ? undefined : addMissedEntry}
+          style={styles.row}
+        />
+      )}
+      {hasEvents && missedTasks.length > 0 && (
+        <ListRow
+          badge={{ icon: 'notebook-pen', color: 'slate' }}
+          title={`Missed: ${joinTaskNames(missedTasks)}`}
+          subtitle={ADD_ENTRY_HINT}
+          onPress={addMissedEntry}
           style={styles.row}
         />
       )}
     </View>
   );
+}
+
+function joinTaskNames(tasks: Task[]): string {
+  return tasks.map(task => task.name).join(', ');
+}
+
+/** Omits deleted tasks, which take no new events. */
+function listMissedTasks({ plannedTasks }: DayPlan): Task[] {
+  return plannedTasks
+    .filter(({ task, events }) => events.length === 0 && task.deletedAt === null)
+    .map(({ task }) => task);
 }
 
 function describeDayOff(
@@ -79,7 +105,7 @@ function describeDayOff(
   }
   if (skippedTasks.length > 0) {
     return {
-      title: `Skipped: ${skippedTasks.map(task => task.name).join(', ')}`,
+      title: `Skipped: ${joinTaskNames(skippedTasks)}`,
       subtitle: 'Keeps your streak',
     };
   }
@@ -88,13 +114,13 @@ function describeDayOff(
 
 function describeEmptyDay({ plannedTasks }: DayPlan, isFuture: boolean): string {
   if (plannedTasks.length > 0) {
-    return `Planned: ${plannedTasks.map(({ task }) => task.name).join(', ')}`;
+    return `Planned: ${joinTaskNames(plannedTasks.map(({ task }) => task))}`;
   }
-  return isFuture ? 'Nothing is planned for this day.' : 'Forgot to log it? Add an entry.';
+  return isFuture ? 'Nothing is planned for this day.' : ADD_ENTRY_HINT;
 }
 
 const styles = StyleSheet.create({
-  overview: { marginTop: 2 },
+  overview: { marginTop: SPACING.xs },
   title: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
   row: { marginBottom: SPACING.sm },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SegmentedButtons } from '../../ui/SegmentedButtons';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { SettingsGroup } from './SettingsGroup';
 
 const WEEK_STARTS = [
@@ -23,14 +24,11 @@ const THEMES = [
   { theme: 'dark', label: 'Dark', badge: { color: 'violet', icon: 'moon' } },
 ] as const;
 
-/** Above this text scale, the week-start buttons leave no room for the title beside them. */
-const MAX_INLINE_FONT_SCALE = 1.3;
-
 export function DisplaySettings() {
   const settings = useAppStore(state => state.data.settings);
   const updateSettings = useAppStore(state => state.updateSettings);
   const [isChoosingTheme, setIsChoosingTheme] = useState(false);
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const isInline = !useIsLargeText();
 
   const weekStartButtons = (
     <SegmentedButtons

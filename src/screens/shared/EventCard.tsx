@@ -11,6 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { TaskBadge } from '../../ui/TaskBadge';
 import { SPACING } from '../../ui/theme/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const NOTE_LINE_COUNT = 4;
 
@@ -37,6 +38,7 @@ export const EventCard = memo(function EventCardContent({
   const today = useAppStore(state => state.today);
   const { color, icon } = useTaskAppearance(event.taskId);
   const { formatTimestamp } = useTimeFormat();
+  const isLargeText = useIsLargeText();
 
   const hasTask = variant !== 'date';
   const captionParts = [
@@ -51,7 +53,8 @@ export const EventCard = memo(function EventCardContent({
   ]
     .filter(Boolean)
     .join(', ');
-  const caption = captionParts.join(' · ');
+  // Without the prefix, a start time and a duration look alike.
+  const caption = `${variant === 'task' ? 'Started ' : ''}${captionParts.join(' · ')}`;
 
   return (
     <Card
@@ -60,13 +63,13 @@ export const EventCard = memo(function EventCardContent({
       onPress={() => navigation.navigate('EventEditor', { date: event.date, eventId: event.id })}
       style={[styles.card, style]}
     >
-      {hasTask && <TaskBadge color={color} icon={icon} />}
+      {hasTask && !isLargeText && <TaskBadge color={color} icon={icon} />}
       <View style={styles.text}>
-        <View style={styles.titleRow}>
+        <View style={!isLargeText && styles.titleRow}>
           <AppText
             variant={hasTask ? 'bodyStrong' : 'caption'}
             color={hasTask ? 'onSurface' : 'onSurfaceVariant'}
-            style={styles.title}
+            style={!isLargeText && styles.title}
           >
             {hasTask ? event.taskName : caption}
           </AppText>
@@ -92,8 +95,7 @@ export const EventCard = memo(function EventCardContent({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   text: { flex: 1 },
-  // With large text the duration wraps below the title.
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '65%' },
+  titleRow: { flexDirection: 'row', columnGap: SPACING.sm },
+  title: { flex: 1 },
   note: { marginTop: SPACING.xs },
 });

@@ -25,7 +25,7 @@ function NoHistoryCard({ hasTasks }: { hasTasks: boolean }) {
   const navigation = useStackNavigation();
   const action = hasTasks
     ? { label: 'Go to Today', onPress: () => navigation.navigate('Tabs', { screen: 'Today' }) }
-    : { label: 'Add a task', onPress: () => navigation.navigate('TaskEditor', {}) };
+    : { label: 'Add task', onPress: () => navigation.navigate('TaskEditor', {}) };
   return (
     <Card padding="rows">
       <Placeholder

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findHistoryTask } from '../../domain/historyTasks';
@@ -63,6 +63,7 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
   const { taskId } = route.params;
   const data = usePracticeData();
   const historyTask = useMemo(() => findHistoryTask(data, taskId), [data, taskId]);
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
   const goBack = () => navigation.goBack();
 
   if (!historyTask) {
@@ -84,6 +85,8 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
   const task = historyTask.isDeleted ? undefined : findById(data.tasks, taskId);
   return (
     <StackScreen
+      title={isHeadingVisible ? undefined : historyTask.name}
+      isTitleCompact
       onBack={goBack}
       isScrollable={false}
       actions={task && <HeaderActions task={task} />}
@@ -93,6 +96,7 @@ export function TaskDetailScreen({ navigation, route }: StackScreenProps<'TaskDe
         key={taskId}
         taskId={taskId}
         header={<TaskOverview historyTask={historyTask} task={task} />}
+        onHeadingVisibilityChange={setIsHeadingVisible}
         hasFooter={task !== undefined}
       />
     </StackScreen>

@@ -12,6 +12,8 @@ import { EventCard } from '../shared/EventCard';
 
 /** The header fills most of the first screen. */
 const INITIAL_CARD_COUNT = 3;
+/** The scroll offset at which the task's name has left the screen. */
+const HEADING_HEIGHT = 40;
 
 function renderEvent({ item }: ListRenderItemInfo<PracticeEvent>) {
   return <EventCard event={item} variant="date" style={styles.card} />;
@@ -35,10 +37,16 @@ interface TaskDiaryListProps {
   header: ReactElement;
   /** A footer below the list already clears the home indicator. */
   hasFooter: boolean;
+  onHeadingVisibilityChange: (isVisible: boolean) => void;
 }
 
 /** The task's events, newest first. Each page is read when the list nears its end. */
-export function TaskDiaryList({ taskId, header, hasFooter }: TaskDiaryListProps) {
+export function TaskDiaryList({
+  taskId,
+  header,
+  hasFooter,
+  onHeadingVisibilityChange,
+}: TaskDiaryListProps) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const eventsByMonth = useAppStore(state => state.data.eventsByMonth);
   const [maxCount, setMaxCount] = useState(DIARY_PAGE_SIZE);
@@ -58,6 +66,9 @@ export function TaskDiaryList({ taskId, header, hasFooter }: TaskDiaryListProps)
       initialNumToRender={INITIAL_CARD_COUNT}
       windowSize={7}
       onEndReached={() => setMaxCount(events.length + DIARY_PAGE_SIZE)}
+      onScroll={({ nativeEvent }) =>
+        onHeadingVisibilityChange(nativeEvent.contentOffset.y < HEADING_HEIGHT)
+      }
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[
         styles.content,

@@ -17,7 +17,7 @@ import { RoundsProgress } from './RoundsProgress';
 import { MuteButton, SessionControls } from './TimerControls';
 import { DialCaption, DialHeadline, StatusPill } from './TimerLabels';
 import { TimerLayout } from './TimerLayout';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const COUNTDOWN_SEC = 3;
 const PHASE_COLOR_NAMES: Record<IntervalPhase['kind'], PhaseColorName> = {

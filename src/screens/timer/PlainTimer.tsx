@@ -11,7 +11,7 @@ import { RepetitionCounter } from './RepetitionCounter';
 import { MuteButton, SessionControls } from './TimerControls';
 import { CaptionedBar, DialCaption, StatusPill } from './TimerLabels';
 import { TimerLayout } from './TimerLayout';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useTaskTimerPalette } from './useTaskTimerPalette';
 
 interface ClockPartProps {

@@ -8,6 +8,13 @@ export const FONT_FAMILIES = {
   clock: 'Manrope-Bold',
 } as const;
 
+/** The largest system text size that the layouts follow. */
+export const MAX_FONT_SCALE = 2;
+/** A header does not scroll away, so its text grows less. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+/** Leaves room in a sheet or dialog for the content below its title. */
+export const MAX_OVERLAY_TITLE_SCALE = 1.6;
+
 function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
   return { fontFamily, fontSize, lineHeight };
 }
@@ -20,11 +27,9 @@ function createClockStyle(fontSize: number, lineHeight: number): TextStyle {
 const { regular, medium, bold } = FONT_FAMILIES;
 
 export const TYPE_SCALE = {
-  display: createTextStyle(bold, 32, 40),
   title: createTextStyle(bold, 24, 30),
   heading: createTextStyle(bold, 20, 26),
   subheading: createTextStyle(bold, 17, 22),
-  bodyLarge: createTextStyle(regular, 17, 24),
   bodyStrong: createTextStyle(bold, 15, 20),
   bodyMedium: createTextStyle(medium, 15, 20),
   body: createTextStyle(regular, 15, 21),
@@ -36,8 +41,6 @@ export const TYPE_SCALE = {
   micro: createTextStyle(regular, 11, 15),
   label: { ...createTextStyle(bold, 11, 15), letterSpacing: 0.4, textTransform: 'uppercase' },
   clockHero: createClockStyle(96, 112),
-  clockLarge: createClockStyle(68, 80),
-  clockMedium: createClockStyle(48, 58),
   clockBody: createClockStyle(15, 20),
   clockCaption: createClockStyle(13, 17),
 } satisfies Record<string, TextStyle>;

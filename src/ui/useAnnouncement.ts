@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Sends `message` to the screen reader on mount and whenever it changes. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }
