@@ -29,7 +29,7 @@ export function AppContent() {
   }
   return (
     <RenderErrorBoundary
-      renderFallback={onRetry => renderRecovery({ cause: 'renderError', onRetry })}
+      renderFallback={props => renderRecovery({ cause: 'renderError', ...props })}
     >
       <AppNavigator />
     </RenderErrorBoundary>

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { Component } from 'react';
 
 interface RenderErrorBoundaryProps {
-  renderFallback: (retry: () => void) => ReactNode;
+  renderFallback: (props: { onRetry: () => void; hasRetried: boolean }) => ReactNode;
   children: ReactNode;
 }
 
 export class RenderErrorBoundary extends Component<
   RenderErrorBoundaryProps,
-  { hasError: boolean }
+  { hasError: boolean; hasRetried: boolean }
 > {
-  state = { hasError: false };
+  state = { hasError: false, hasRetried: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
@@ -18,8 +18,8 @@ export class RenderErrorBoundary extends Component<
 
   render() {
     const { renderFallback, children } = this.props;
-    return this.state.hasError
-      ? renderFallback(() => this.setState({ hasError: false }))
-      : children;
+    const { hasError, hasRetried } = this.state;
+    const onRetry = () => this.setState({ hasError: false, hasRetried: true });
+    return hasError ? renderFallback({ onRetry, hasRetried }) : children;
   }
 }

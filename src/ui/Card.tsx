@@ -16,7 +16,10 @@ interface BaseProps {
 type PressProps = Pick<PressableScaleProps, 'label' | 'onPress'>;
 type StaticProps = { [Key in keyof PressProps]?: undefined };
 
-/** A raised surface. With `onPress` and `label` the whole card is one button. */
+/**
+ * A raised surface. With `onPress` and `label` the whole card is one button. It is not Paper's
+ * `Surface`, which on iOS applies `flexBasis` and `minWidth` to an inner view, and mounts slower.
+ */
 export function Card({
   padding = 'regular',
   isHighlighted = false,

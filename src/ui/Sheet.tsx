@@ -13,6 +13,7 @@ export interface SheetProps {
   title?: string;
   subtitle?: string;
   badge?: BadgeAppearance;
+  isTitleCentered?: boolean;
   /** False leaves only the sheet's own buttons as a way to close it. */
   isDismissible?: boolean;
   /** Pass false when the content has its own vertical gesture, such as a picker wheel. */
@@ -32,6 +33,7 @@ export function Sheet(props: SheetProps) {
     title,
     subtitle,
     badge,
+    isTitleCentered,
     isDismissible = true,
     isContentDraggable = true,
     children,
@@ -50,7 +52,14 @@ export function Sheet(props: SheetProps) {
         onDismiss={requestClose}
       >
         <SheetScrollView>
-          {title !== undefined && <SheetHeader title={title} subtitle={subtitle} badge={badge} />}
+          {title !== undefined && (
+            <SheetHeader
+              title={title}
+              subtitle={subtitle}
+              badge={badge}
+              isCentered={isTitleCentered}
+            />
+          )}
           {children}
         </SheetScrollView>
       </SheetPanel>

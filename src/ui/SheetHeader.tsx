@@ -9,16 +9,22 @@ interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   badge?: BadgeAppearance;
+  isCentered?: boolean;
 }
 
 /** The heading of a sheet. `Sheet` renders it when given a `title`. */
-export function SheetHeader({ title, subtitle, badge }: SheetHeaderProps) {
+export function SheetHeader({ title, subtitle, badge, isCentered = false }: SheetHeaderProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       {badge && !isLargeText && <TaskBadge color={badge.color} icon={badge.icon} size={48} />}
       <View style={styles.text}>
-        <AppText variant="heading" isHeader maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}>
+        <AppText
+          variant="heading"
+          align={isCentered ? 'center' : undefined}
+          isHeader
+          maxFontSizeMultiplier={MAX_OVERLAY_TITLE_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -127,12 +127,16 @@ test('shares the stored data exactly as it is', async () => {
 });
 
 describe('after a render error', () => {
+  function failDateFormatting() {
+    return jest.spyOn(format, 'formatDate').mockImplementation(() => {
+      throw new Error('formatDate failed on purpose');
+    });
+  }
+
   async function causeRenderError() {
     jest.spyOn(console, 'error').mockImplementation();
     const app = await renderApp({ data: DATA });
-    const formatDate = jest.spyOn(format, 'formatDate').mockImplementation(() => {
-      throw new Error('formatDate failed on purpose');
-    });
+    const formatDate = failDateFormatting();
     await app.restart();
     formatDate.mockRestore();
     return app;
@@ -140,6 +144,16 @@ describe('after a render error', () => {
 
   test('exports the whole history', async () => {
     expect(await recoverEvents(await causeRenderError())).toEqual(EVENTS);
+  });
+
+  test('says so when Try again meets the same error', async () => {
+    await causeRenderError();
+    const formatDate = failDateFormatting();
+
+    await pressButton('Try again');
+    formatDate.mockRestore();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^It happened again/);
   });
 
   test('returns to the app on Try again', async () => {

@@ -160,6 +160,11 @@ describe('import', () => {
     expect(screen.getByText(/^Merge adds 1 task and 2 entries/)).toBeOnTheScreen();
   });
 
+  test('says that Merge and Replace do the same on a fresh install', async () => {
+    await pickFile(await openSettings(), FILE);
+    expect(screen.getByText(/Merge and Replace do the same/)).toBeOnTheScreen();
+  });
+
   test('says what Merge added', async () => {
     const app = await openSettings({ data: OWN_DATA });
     await pickFile(app, FILE);

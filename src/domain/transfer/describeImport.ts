@@ -34,7 +34,10 @@ export function describeOrigin({ source, dateRange }: ImportPreview): string {
   return [SOURCE_NAMES[source], datesText].filter(Boolean).join('\n');
 }
 
-export function describeChoice({ addedCounts }: ImportPreview): string {
+export function describeChoice({ addedCounts }: ImportPreview, ownCounts: HistoryCounts): string {
+  if (describeCounts(ownCounts) === '') {
+    return 'This phone has no history yet, so Merge and Replace do the same.';
+  }
   const additionsText = describeCounts(addedCounts);
   const mergeText = additionsText
     ? `Merge adds ${additionsText}, and keeps everything on this phone.`

@@ -19,7 +19,12 @@ interface AwardSheetProps {
 export function AwardSheet({ award, onDismiss }: AwardSheetProps) {
   const timeZone = useAppStore(state => state.timeZone);
   return (
-    <Sheet isVisible={award !== undefined} onDismiss={onDismiss} title={award?.title}>
+    <Sheet
+      isVisible={award !== undefined}
+      onDismiss={onDismiss}
+      title={award?.title}
+      isTitleCentered
+    >
       {award && (
         <View style={styles.content}>
           <AwardBadge award={award} size={112} />

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 14,
   },
   tileTitle: { flexGrow: 1, marginTop: 6 },

@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/ListRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 
-const ADD_ENTRY_HINT = 'Forgot to log it? Add an entry.';
+const ADD_ENTRY_HINT = 'Forgot to log it? Add it.';
 
 interface DayOverviewProps {
   date: LocalDate;

@@ -25,7 +25,7 @@ export const ShadeLegend = memo(function ShadeLegendContent({
         {calendarShades.map(({ background }) => (
           <View key={background} style={[styles.swatch, { backgroundColor: background }]} />
         ))}
-        <LegendText text="More minutes" />
+        <LegendText text="More time" />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Placeholder } from '../../ui/Placeholder';
 import { ScreenFrame } from '../../ui/ScreenFrame';
 import { GUTTER, SPACING } from '../../ui/theme/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { RecoveryExports } from './RecoveryExports';
 
 const CONTENT_BY_CAUSE = {
@@ -37,13 +38,18 @@ const CONTENT_BY_CAUSE = {
 interface RecoveryScreenProps {
   cause: keyof typeof CONTENT_BY_CAUSE;
   onRetry: () => void;
+  /** For `renderError`, where a failed retry mounts this screen anew. */
+  hasRetried?: boolean;
 }
 
 /** Shown instead of the app when the data cannot be loaded or rendered. It never writes to storage. */
-export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps) {
+export function RecoveryScreen({ cause, onRetry, hasRetried = false }: RecoveryScreenProps) {
   const { retryFailureText, ...placeholderProps } = CONTENT_BY_CAUSE[cause];
   const waitForStorage = useAppStore(state => state.waitForWrites);
-  const [retryStatus, setRetryStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+  const [retryStatus, setRetryStatus] = useState<'idle' | 'running' | 'failed'>(
+    hasRetried ? 'failed' : 'idle',
+  );
+  useAnnouncement(retryStatus === 'failed' ? retryFailureText : undefined);
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
 
   async function retry(): Promise<void> {

@@ -42,6 +42,7 @@ export function ImportPreviewContent({ preview, onOpenTimer }: ImportPreviewCont
   const commitImport = useAppStore(state => state.commitImport);
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useZodForm(importFormSchema, { minutesPerTick: String(DEFAULT_MINUTES_PER_TICK) });
+  const ownCounts = countHistory(data);
   const notices = describeNotices(preview.notices);
 
   const createCommitHandler = (mode: ImportMode) =>
@@ -77,12 +78,12 @@ export function ImportPreviewContent({ preview, onOpenTimer }: ImportPreviewCont
             isNumeric
           />
           <AppText variant="caption" color="onSurfaceVariant">
-            Loop does not record how long a habit took.
+            Loop does not record how long a habit took, so each tick counts as this long.
           </AppText>
         </View>
       )}
       <AppText variant="caption" color="onSurfaceVariant">
-        {describeChoice(preview)}
+        {describeChoice(preview, ownCounts)}
       </AppText>
       {data.session && (
         <NoticeBanner
@@ -105,7 +106,7 @@ export function ImportPreviewContent({ preview, onOpenTimer }: ImportPreviewCont
         isVisible={isConfirming}
         onDismiss={() => setIsConfirming(false)}
         title="Replace your history?"
-        message={describeReplacement(countHistory(data))}
+        message={describeReplacement(ownCounts)}
         confirmLabel="Replace"
         isDestructive
         onConfirm={createCommitHandler('replace')}

@@ -24,7 +24,7 @@ const TOGGLES = [
   {
     field: 'plannedTimeAlert',
     title: 'Planned-time alert',
-    subtitle: 'When your minutes are reached',
+    subtitle: 'When the planned minutes are up',
     badge: { color: 'green', icon: 'flag' },
   },
   {

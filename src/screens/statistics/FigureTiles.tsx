@@ -8,14 +8,18 @@ import { TaskBadge, type BadgeAppearance } from '../../ui/TaskBadge';
 import { SPACING } from '../../ui/theme/tokens';
 import { useColumnStyle } from './useColumnStyle';
 
+/** h:mm below 1,000 hours. A longer value needs the whole tile. */
+const SHORT_TIME_PATTERN = /^\d+:\d\d$/;
+
 interface FigureTileProps extends BadgeAppearance {
   label: string;
   value: string;
+  unit?: string;
   /** Replaces `value` for screen readers, which read "1:00" as a time of day. */
   spokenValue?: string;
 }
 
-function FigureTile({ label, value, spokenValue = value, ...badge }: FigureTileProps) {
+function FigureTile({ label, value, unit, spokenValue = value, ...badge }: FigureTileProps) {
   const columnStyle = useColumnStyle();
   return (
     <Card padding="none" style={columnStyle}>
@@ -26,32 +30,40 @@ function FigureTile({ label, value, spokenValue = value, ...badge }: FigureTileP
           </AppText>
           <TaskBadge {...badge} size={28} />
         </View>
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-          {value}
-        </AppText>
+        <View style={styles.valueRow}>
+          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+            {value}
+          </AppText>
+          {unit !== undefined && (
+            <AppText variant="captionMedium" color="onSurfaceVariant">
+              {unit}
+            </AppText>
+          )}
+        </View>
       </View>
     </Card>
   );
+}
+
+/** The unit tells "0:20" from the minutes and seconds of an entry. */
+function getTimeProps(totalSec: number | null) {
+  if (totalSec === null) {
+    return { value: '—', spokenValue: 'none' };
+  }
+  const value = formatHoursMinutes(totalSec);
+  return {
+    value,
+    unit: SHORT_TIME_PATTERN.test(value) ? 'h' : undefined,
+    spokenValue: formatDuration(totalSec),
+  };
 }
 
 export function FigureTiles({ statistics }: { statistics: Statistics }) {
   const { totalSec, meanSec, repetitionCount, occasionCount } = statistics;
   return (
     <View style={styles.grid}>
-      <FigureTile
-        label="Total time"
-        value={formatHoursMinutes(totalSec)}
-        spokenValue={formatDuration(totalSec)}
-        icon="clock"
-        color="teal"
-      />
-      <FigureTile
-        label="Mean time"
-        value={meanSec === null ? '—' : formatHoursMinutes(meanSec)}
-        spokenValue={meanSec === null ? 'none' : formatDuration(meanSec)}
-        icon="gauge"
-        color="indigo"
-      />
+      <FigureTile label="Total time" {...getTimeProps(totalSec)} icon="clock" color="teal" />
+      <FigureTile label="Mean time" {...getTimeProps(meanSec)} icon="gauge" color="indigo" />
       <FigureTile
         label="Repetitions"
         value={formatInteger(repetitionCount)}
@@ -73,4 +85,6 @@ const styles = StyleSheet.create({
   tile: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  value: { flexShrink: 1 },
 });

@@ -12,6 +12,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { formatMasteryPercent } from './statisticsText';
 import { useCollapsedList } from './useCollapsedList';
 
@@ -20,6 +21,7 @@ const TITLE = `Toward ${formatInteger(MASTERY_HOURS)} h`;
 function MasteryRow({ task }: { task: HistoryTask }) {
   const navigation = useStackNavigation();
   const { taskColors } = useTheme();
+  const isLargeText = useIsLargeText();
   const progress = getMasteryProgress(task.masterySec);
   const hours = formatPractisedHours(task.masterySec);
   const percent = formatMasteryPercent(progress);
@@ -31,7 +33,7 @@ function MasteryRow({ task }: { task: HistoryTask }) {
       pressedScale={0.98}
       style={styles.row}
     >
-      <View style={styles.textRow}>
+      <View style={!isLargeText && styles.textRow}>
         <AppText variant="captionStrong" style={styles.name}>
           {task.name}
         </AppText>

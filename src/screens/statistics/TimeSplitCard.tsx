@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { CORNERS, SPACING } from '../../ui/theme/tokens';
 import { useTheme } from '../../ui/theme/useTheme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useCollapsedList } from './useCollapsedList';
 
 const TITLE = 'Time by task';
@@ -22,6 +23,7 @@ interface TimeSplitCardProps {
 /** Each task's share of the time in the range, largest first. */
 export function TimeSplitCard({ tasks, statistics }: TimeSplitCardProps) {
   const { taskColors } = useTheme();
+  const isLargeText = useIsLargeText();
   const shares = tasks
     .map(task => {
       const totalSec = statistics.totalsByTask.get(task.id)?.totalSec ?? 0;
@@ -46,7 +48,7 @@ export function TimeSplitCard({ tasks, statistics }: TimeSplitCardProps) {
           accessible
           role="group"
           aria-label={`${task.name}: ${formatDuration(totalSec)}, ${formatPercent(share)}`}
-          style={styles.row}
+          style={!isLargeText && styles.row}
         >
           <View style={styles.nameGroup}>
             <View style={[styles.swatch, fillStyle]} />
