@@ -48,7 +48,7 @@ describe('a day', () => {
     await selectDay('Wednesday 6 January');
 
     expect(screen.getByRole('button', { name: /^Guitar, 09:00/ })).toHaveTextContent(
-      'Guitar30:0009:00 · 25 repetitionsChorus clean',
+      'Guitar30:00Started 09:00 · 25 repetitionsChorus clean',
     );
   });
 
