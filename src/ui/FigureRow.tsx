@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   panel: { paddingHorizontal: SPACING.sm, paddingVertical: 14, borderRadius: CORNERS.control },
   figure: { flexGrow: 1, alignItems: 'center', minWidth: '18%' },
-  halfWidth: { minWidth: '47%' },
+  halfWidth: { minWidth: '40%' },
 });

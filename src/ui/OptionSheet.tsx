@@ -6,6 +6,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import type { BadgeAppearance } from './TaskBadge';
 import { CORNERS, SPACING } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface SheetOption {
   /** Needed only when labels can repeat. */
@@ -37,9 +38,11 @@ function getOptionBadge({ badge, icon, isDestructive }: SheetOption): BadgeAppea
 /** A sheet of actions or choices. A press calls `onDismiss`, then the option's `onPress`. */
 export function OptionSheet({ options, ...sheetProps }: OptionSheetProps) {
   const { colors } = useTheme();
+  // Large text hides the badges, so a fill marks each option as a control.
+  const isFilled = useIsLargeText();
   return (
     <Sheet {...sheetProps}>
-      <View style={styles.list}>
+      <View style={[styles.list, isFilled && styles.spacedList]}>
         {options.map(option => (
           <PressableScale
             key={option.key ?? option.label}
@@ -55,6 +58,7 @@ export function OptionSheet({ options, ...sheetProps }: OptionSheetProps) {
             }}
             style={[
               styles.option,
+              isFilled && { backgroundColor: colors.surfaceVariant },
               option.isSelected && { backgroundColor: colors.primaryContainer },
             ]}
           >
@@ -75,6 +79,7 @@ export function OptionSheet({ options, ...sheetProps }: OptionSheetProps) {
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.md },
+  spacedList: { gap: SPACING.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { useIsLargeText } from './useIsLargeText';
 
 interface SectionTitleProps {
   title: string;
-  /** Muted text that follows the title after a dot. */
+  /** Muted text that follows the title after a dot, or below it with large text. */
   detail?: string;
   /** Muted text at the end of the row. */
   hint?: string;
@@ -17,16 +17,17 @@ interface SectionTitleProps {
 
 /** The heading of a section or a card. */
 export function SectionTitle({ title, detail, hint, action, style }: SectionTitleProps) {
-  // Large text wraps `detail` to its own line, where a dot would lead.
-  const separator = useIsLargeText() ? '' : '· ';
+  const isDetailBelow = useIsLargeText();
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.heading}>
+      <View style={isDetailBelow ? styles.text : styles.heading}>
         <AppText variant="bodyStrong" isHeader style={styles.text}>
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">{`${separator}${detail}`}</AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {isDetailBelow ? detail : `· ${detail}`}
+          </AppText>
         )}
       </View>
       {hint !== undefined && (

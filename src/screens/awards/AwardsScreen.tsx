@@ -29,7 +29,10 @@ function AwardTile({ award, onPress }: { award: AwardStatus; onPress: () => void
       padding="none"
       label={`${award.title}, ${isEarned ? 'earned' : 'locked,'} ${stateText}`}
       onPress={onPress}
-      style={[styles.tile, { minWidth: TILE_MIN_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        { minWidth: TILE_MIN_WIDTH * fontScale, paddingHorizontal: SPACING.xs * fontScale },
+      ]}
     >
       <AwardBadge award={award} size={64} />
       <AppText
@@ -95,7 +98,6 @@ const styles = StyleSheet.create({
     flexBasis: '30%',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: 14,
   },
   tileTitle: { flexGrow: 1, marginTop: 6 },

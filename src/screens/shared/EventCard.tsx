@@ -54,7 +54,8 @@ export const EventCard = memo(function EventCardContent({
     .filter(Boolean)
     .join(', ');
   // Without the prefix, a start time and a duration look alike.
-  const caption = `${variant === 'task' ? 'Started ' : ''}${captionParts.join(' · ')}`;
+  const prefix = variant === 'task' ? 'Started ' : '';
+  const caption = prefix + captionParts.join(isLargeText ? '\n' : ' · ');
 
   return (
     <Card
@@ -65,11 +66,11 @@ export const EventCard = memo(function EventCardContent({
     >
       {hasTask && !isLargeText && <TaskBadge color={color} icon={icon} />}
       <View style={styles.text}>
-        <View style={!isLargeText && styles.titleRow}>
+        <View style={[styles.titleRow, isLargeText && styles.wrappingRow]}>
           <AppText
             variant={hasTask ? 'bodyStrong' : 'caption'}
             color={hasTask ? 'onSurface' : 'onSurfaceVariant'}
-            style={!isLargeText && styles.title}
+            style={styles.title}
           >
             {hasTask ? event.taskName : caption}
           </AppText>
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', columnGap: SPACING.sm },
-  title: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
   note: { marginTop: SPACING.xs },
 });
