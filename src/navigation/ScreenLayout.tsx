@@ -5,7 +5,7 @@ import { AwardToastHost } from '../screens/awards/AwardToastHost';
 import { OverlayHost } from '../ui/OverlayHost';
 import type { StackRoutes } from './routes';
 import { ToastHost } from './ToastHost';
-import { useDismissActionToast } from './useDismissActionToast';
+import { useDismissPreviousToast } from './useDismissPreviousToast';
 
 const ROUTES_WITHOUT_BAR: (keyof StackRoutes)[] = ['NoteSearch', 'DaysOff', 'Awards', 'Settings'];
 
@@ -17,7 +17,7 @@ interface ScreenLayoutProps {
 /** Gives each stack screen its own overlays and toasts, because an iOS modal covers the root's. */
 export function ScreenLayout({ routeName, children }: ScreenLayoutProps) {
   const isFocused = useIsFocused();
-  useDismissActionToast();
+  useDismissPreviousToast(routeName);
   return (
     <OverlayHost>
       {children}

@@ -84,7 +84,7 @@ describe('a break', () => {
   test('can be planned on a rest day', async () => {
     await renderApp({ localTime: '2027-01-12 10:00', data: { tasks: [SPANISH] } });
 
-    await pressButton('Take a break');
+    await pressButton('Plan days off');
 
     expect(screen.getByRole('heading', { name: 'Days off' })).toBeVisible();
   });

@@ -32,7 +32,9 @@ export function TimerLayout({
 }: TimerLayoutProps) {
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
-  const gap = useIsShortScreen() ? SPACING.sm : SPACING.lg;
+  const isShortScreen = useIsShortScreen();
+  const gap = isShortScreen ? SPACING.sm : SPACING.lg;
+  const paddingTop = isShortScreen ? SPACING.md : SPACING.xl;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md) + SPACING.xs;
 
   return (
@@ -50,7 +52,7 @@ export function TimerLayout({
         <NotificationBanner placement="timer" />
         {details}
       </ScrollView>
-      <View style={[styles.footer, { gap, paddingBottom }]}>{footer}</View>
+      <View style={[styles.footer, { gap, paddingTop, paddingBottom }]}>{footer}</View>
     </ScreenFrame>
   );
 }
@@ -58,5 +60,5 @@ export function TimerLayout({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.xl },
   dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+  footer: { paddingHorizontal: SPACING.xl },
 });

@@ -1,8 +1,11 @@
+import { useState } from 'react';
+
 import type { TimerSession } from '../../domain/schemas';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FinishedTimer } from './FinishedTimer';
 import { FinishSheet } from './FinishSheet';
 import { IdleTimer } from './IdleTimer';
@@ -14,6 +17,7 @@ export function TimerScreen({ route, navigation }: StackScreenProps<'Timer'>) {
   const requestedTask = useTask(route.params.taskId);
   const { session, nextTask, isCleared } = useDisplayedSession(requestedTask);
   const stopTimer = useAppStore(state => state.stopTimer);
+  const [hasOpenedIdle] = useState(session === null);
 
   if (!session) {
     return requestedTask && <IdleTimer task={requestedTask} />;
@@ -22,6 +26,8 @@ export function TimerScreen({ route, navigation }: StackScreenProps<'Timer'>) {
   return (
     <>
       <SessionTimer session={session} />
+      {/* Stop and Pause appear where Start was. */}
+      {hasOpenedIdle && <DoubleTapGuard />}
       <FinishSheet session={session} isVisible={isFinished && !isCleared} />
       <ConfirmDialog
         isVisible={nextTask !== undefined && !isFinished && !isCleared}

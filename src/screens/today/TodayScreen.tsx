@@ -53,7 +53,7 @@ export function TodayScreen() {
         <Button
           variant="link"
           icon="palm"
-          label={hasPlannedTasks ? 'Skip a task or take a break' : 'Take a break'}
+          label={hasPlannedTasks ? 'Skip a task or take a break' : 'Plan days off'}
           onPress={() => navigation.navigate('DaysOff', { date })}
         />
       )}
