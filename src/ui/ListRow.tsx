@@ -11,7 +11,7 @@ import { useIsLargeText } from './useIsLargeText';
 interface ListRowProps extends RowContentProps {
   /** Text before the chevron: bold on a card, muted in a group. */
   value?: string;
-  /** Controls at the end of the row, outside its pressable area. */
+  /** Controls outside the pressable area: at the end of the row, or below a card's large text. */
   trailing?: ReactNode;
   /** Omits the row's own card, for use inside `<Card padding="rows">` or a sheet. */
   isGrouped?: boolean;
@@ -38,13 +38,18 @@ export function ListRow({
   ...contentProps
 }: ListRowProps) {
   const textParts = [contentProps.title, contentProps.subtitle, value];
-  const mainStyle = [styles.main, isGrouped ? styles.groupedMain : styles.cardMain];
-  const isValueBelow = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && !isGrouped && Boolean(trailing);
+  const mainStyle = [
+    styles.main,
+    isStacked ? styles.stackedMain : styles.inlineMain,
+    isGrouped ? styles.groupedMain : styles.cardMain,
+  ];
   const valueText = value !== undefined && (
     <AppText
       variant={isGrouped ? 'caption' : 'captionStrong'}
       color={isGrouped ? 'onSurfaceVariant' : 'onSurface'}
-      style={!isValueBelow && styles.value}
+      style={!isLargeText && styles.value}
     >
       {value}
     </AppText>
@@ -52,9 +57,9 @@ export function ListRow({
   const content = (
     <>
       <RowContent {...contentProps} badgeSize={isGrouped ? 36 : 40}>
-        {isValueBelow && valueText}
+        {isLargeText && valueText}
       </RowContent>
-      {!isValueBelow && valueText}
+      {!isLargeText && valueText}
       {onPress && !trailing && <Icon name="chevron-right" color="onSurfaceVariant" />}
     </>
   );
@@ -83,7 +88,11 @@ export function ListRow({
     return <View style={[styles.row, style]}>{row}</View>;
   }
   return (
-    <Card padding="none" isHighlighted={isHighlighted} style={[styles.row, styles.card, style]}>
+    <Card
+      padding="none"
+      isHighlighted={isHighlighted}
+      style={[isStacked ? styles.stacked : styles.row, styles.card, style]}
+    >
       {row}
     </Card>
   );
@@ -92,7 +101,10 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   card: { paddingRight: SPACING.md },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stacked: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
+  main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  inlineMain: { flex: 1 },
+  stackedMain: { alignSelf: 'stretch', marginBottom: -SPACING.sm },
   cardMain: { minHeight: 66, paddingLeft: 14, paddingVertical: SPACING.md },
   groupedMain: { minHeight: 54, paddingVertical: SPACING.sm },
   value: { maxWidth: '40%', textAlign: 'right' },

@@ -66,7 +66,7 @@ export function WeekView({ tasks }: { tasks: Task[] }) {
         title={archiveRequest ? `Archive “${archiveRequest.task.name}”?` : ''}
         message={
           archiveRequest &&
-          `${formatWeekday(archiveRequest.weekday, 'long')} is its only day. An archived task keeps its history, and you can restore it at any time.`
+          `${formatWeekday(archiveRequest.weekday, 'long')} is its only day. Its history stays, and you can restore it later.`
         }
         confirmLabel="Archive"
         onConfirm={confirmArchive}

@@ -42,7 +42,7 @@ export function StarterPlanPreview({ plan }: { plan: StarterPlan }) {
       footer={
         <Button
           label={isAdded ? 'Already in your schedules' : 'Add to my week'}
-          icon={isAdded ? 'check' : 'plus'}
+          icon={isAdded ? 'check' : undefined}
           isDisabled={isAdded}
           onPress={addPlan}
         />

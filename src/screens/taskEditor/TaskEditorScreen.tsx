@@ -105,7 +105,7 @@ export function TaskEditorScreen({ navigation, route }: StackScreenProps<'TaskEd
           isVisible={isDeleteVisible}
           onDismiss={() => setIsDeleteVisible(false)}
           title={`Delete “${editedTask.name}”?`}
-          message="It leaves your week and its reminders stop. Its past entries stay in your history."
+          message="It leaves your week. Its past entries stay in your history."
           confirmLabel="Delete"
           isDestructive
           onConfirm={handleDelete}

@@ -9,6 +9,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { useHaptics } from '../../ui/useHaptics';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { describePlannedTask } from './dayTexts';
 import { PlannedTaskRow } from './PlannedTaskRow';
 import { TaskDaySheet } from './TaskDaySheet';
@@ -20,6 +21,7 @@ export function PlannedTaskList({ dayPlan: { date, plannedTasks } }: { dayPlan: 
   const today = useAppStore(state => state.today);
   const { formatTime } = useTimeFormat();
   const [sheetTaskId, setSheetTaskId] = useState<string | null>(null);
+  const isLargeText = useIsLargeText();
   const isToday = date === today;
   const isFuture = date > today;
 
@@ -46,7 +48,7 @@ export function PlannedTaskList({ dayPlan: { date, plannedTasks } }: { dayPlan: 
   );
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, !isLargeText && styles.raised]}>
       <SectionTitle
         title={`${isToday ? 'Today' : formatDate(date, 'weekday')}’s practice`}
         action={
@@ -77,6 +79,8 @@ export function PlannedTaskList({ dayPlan: { date, plannedTasks } }: { dayPlan: 
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm, marginTop: -SPACING.sm },
+  list: { gap: SPACING.sm },
+  // Offsets the free height that the title has around regular text.
+  raised: { marginTop: -SPACING.sm },
   title: { alignContent: 'center', minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.sm },
 });

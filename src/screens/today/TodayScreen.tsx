@@ -8,6 +8,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/TabScreen';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { NotificationBanner } from '../shared/NotificationBanner';
 import { DaySummaryCard } from './DaySummaryCard';
 import { FirstRun } from './FirstRun';
@@ -25,6 +26,9 @@ export function TodayScreen() {
   const dayPlan = useMemo(() => getDayPlan(data, date), [data, date]);
   const hasPlannedTasks = dayPlan.plannedTasks.length > 0;
   const isFirstRun = data.tasks.length === 0;
+  const isLargeText = useIsLargeText();
+  // A large "Wednesday" needs the button's width. The week strip and the tab also return to today.
+  const hasBackButton = date !== today && !isLargeText;
 
   return (
     <TabScreen
@@ -32,7 +36,7 @@ export function TodayScreen() {
       subtitle={formatDate(date, 'dayMonth')}
       actions={
         <>
-          {date !== today && (
+          {hasBackButton && (
             <IconButton icon="rotate-ccw" label="Back to today" onPress={() => selectDate(today)} />
           )}
           <IconButton
