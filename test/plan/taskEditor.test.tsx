@@ -37,19 +37,19 @@ describe('a new task', () => {
     ]);
   });
 
-  test('"Every day" checks all seven days', async () => {
+  test('"Select all" checks all seven days', async () => {
     await renderSchedule();
     await pressButton('Add task');
-    await pressButton('Every day');
+    await pressButton('Select all');
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(7);
   });
 
-  test('"Clear days" unchecks them again', async () => {
+  test('"Clear all" unchecks them again', async () => {
     await renderSchedule();
     await pressButton('Add task');
-    await pressButton('Every day');
-    await pressButton('Clear days');
+    await pressButton('Select all');
+    await pressButton('Clear all');
 
     expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
   });

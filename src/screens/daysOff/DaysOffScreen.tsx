@@ -46,7 +46,7 @@ export function DaysOffScreen({ navigation, route }: StackScreenProps<'DaysOff'>
             isCompact
             icon="palm"
             title="No days off yet"
-            text="Ill, travelling or just tired? Add past days too."
+            text="Unwell, travelling or just tired? You can add past days too."
           />
         }
       />

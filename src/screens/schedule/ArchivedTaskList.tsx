@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatWeekdays } from '../../domain/format';
+import { formatCount, formatWeekdays } from '../../domain/format';
 import type { Task } from '../../domain/schemas';
 import { listArchivedTasks } from '../../domain/tasks';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -31,7 +31,7 @@ export function ArchivedTaskList({ scheduleId }: { scheduleId: string | undefine
 
   return (
     <View style={styles.list}>
-      <SectionTitle title="Archived" detail={String(archivedTasks.length)} />
+      <SectionTitle title="Archived" detail={formatCount(archivedTasks.length, 'task')} />
       {archivedTasks.map(task => (
         <ListRow
           key={task.id}

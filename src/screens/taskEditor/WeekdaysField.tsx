@@ -30,7 +30,7 @@ export function WeekdaysField({ form }: { form: TaskForm }) {
         <AppText variant="label">Days</AppText>
         <Button
           variant="link"
-          label={isEveryDay ? 'Clear days' : 'Every day'}
+          label={isEveryDay ? 'Clear all' : 'Select all'}
           onPress={() => field.onChange(isEveryDay ? [] : ALL_WEEKDAYS)}
         />
       </View>

@@ -4,9 +4,9 @@ import type { DayPlan, PlannedTask } from '../../domain/dayPlan';
 import { isDayComplete } from '../../domain/dayPlan';
 import { formatCount, formatDuration, formatInteger } from '../../domain/format';
 import { sumDurationSec } from '../../domain/summaries';
+import { joinPhrases } from '../shared/joinPhrases';
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
-const NO_BREAK_SPACE = '\u00a0';
 
 function toMinutes(totalSec: number): number {
   return Math.round(totalSec / SECONDS_PER_MINUTE);
@@ -21,10 +21,7 @@ function formatMinutesOfPlan(practisedSec: number, plannedMinutes: number): stri
   return `${practised} of ${formatInteger(plannedMinutes)} min`;
 }
 
-/**
- * "19:30 · 4 min · 8 rounds", or "12:30 · 25 of 20 min" when the practised time differs.
- * It wraps only between its parts.
- */
+/** "19:30 · 4 min · 8 rounds", or "12:30 · 25 of 20 min" when the practised time differs. */
 export function describePlannedTask(
   { task, events }: PlannedTask,
   formatTime: (time: TimeOfDay) => string,
@@ -32,16 +29,13 @@ export function describePlannedTask(
   const practisedSec = sumDurationSec(events);
   const differsFromPlan = events.length > 0 && toMinutes(practisedSec) !== task.plannedMinutes;
   const showsRounds = task.mode === 'interval' && !differsFromPlan;
-  return [
+  return joinPhrases([
     task.startTime && formatTime(task.startTime),
     differsFromPlan
       ? formatMinutesOfPlan(practisedSec, task.plannedMinutes)
       : `${task.plannedMinutes} min`,
-    showsRounds && task.rounds && formatCount(task.rounds, 'round'),
-  ]
-    .filter(part => typeof part === 'string')
-    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `);
+    showsRounds && task.rounds !== null && formatCount(task.rounds, 'round'),
+  ]);
 }
 
 export function getDayHeadline(dayPlan: DayPlan, today: LocalDate): string {
@@ -57,7 +51,7 @@ export function getDayHeadline(dayPlan: DayPlan, today: LocalDate): string {
   if (date === today) {
     return `${remaining} to go`;
   }
-  return date < today ? `${remaining} not done` : `${remaining} coming up`;
+  return date < today ? `${remaining} not done` : `${remaining} to do`;
 }
 
 export function describeDayMinutes({ plannedTasks }: DayPlan): string {
