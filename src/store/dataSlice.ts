@@ -20,7 +20,8 @@ export interface DataSlice {
   commitAfterWrite: (changes: Partial<AppData>) => Promise<void>;
   /** Queues a write of whatever is not yet stored. */
   persist: () => void;
-  waitForWrites: () => Promise<void>;
+  /** Resolves when the queue is empty: with false if the latest write of `persist` failed. */
+  waitForWrites: () => Promise<boolean>;
   updateSettings: (changes: Partial<Settings>) => void;
 }
 
@@ -29,6 +30,7 @@ const WRITE_FAILURE_MESSAGE = 'Could not save. Free up some space and Rondo will
 export function createDataSlice({ services, get, set }: SliceContext): DataSlice {
   const repository = createRepository(services.storage);
   const queue = createSerialQueue();
+  let hasWriteFailed = false;
 
   /** Adds the awards that `changes` earn, so that they are written in the same batch. */
   function includeAwards(changes: Partial<AppData>) {
@@ -79,15 +81,22 @@ export function createDataSlice({ services, get, set }: SliceContext): DataSlice
 
     persist() {
       // The job reads the state when it runs, so a waiting write never stores outdated data.
-      queue
-        .enqueue(() => repository.save(get().data))
-        .catch((error: unknown) => {
+      void queue.enqueue(async () => {
+        try {
+          await repository.save(get().data);
+          hasWriteFailed = false;
+        } catch (error) {
+          hasWriteFailed = true;
           console.warn('Writing the data failed', error);
           get().showToast({ message: WRITE_FAILURE_MESSAGE, tone: 'error' });
-        });
+        }
+      });
     },
 
-    waitForWrites: () => queue.waitUntilIdle(),
+    async waitForWrites() {
+      await queue.waitUntilIdle();
+      return !hasWriteFailed;
+    },
 
     updateSettings(changes) {
       get().commit({ settings: { ...get().data.settings, ...changes } });

@@ -4,6 +4,7 @@ import { createUuid } from './createUuid';
 import type { SliceContext } from './storeTypes';
 
 export interface SkipSlice {
+  /** Does nothing if an equal period exists, so a repeated call adds one. */
   addSkipPeriod: (fields: Omit<SkipPeriod, 'id'>) => void;
   removeSkipPeriod: (skipPeriod: SkipPeriod) => void;
   /** Ends a period that is under way, so that its past days stay excused and today is planned. */
@@ -19,12 +20,14 @@ export function createSkipSlice({ get }: SliceContext): SkipSlice {
 
   return {
     addSkipPeriod(fields) {
-      // Reusing the id of an equal period makes a repeated call add one period.
-      const { id = createUuid() } =
-        get().data.skipPeriods.find(
-          ({ taskId, fromDate, toDate }) =>
-            taskId === fields.taskId && fromDate === fields.fromDate && toDate === fields.toDate,
-        ) ?? {};
+      const isDuplicate = get().data.skipPeriods.some(
+        ({ taskId, fromDate, toDate }) =>
+          taskId === fields.taskId && fromDate === fields.fromDate && toDate === fields.toDate,
+      );
+      if (isDuplicate) {
+        return;
+      }
+      const id = createUuid();
       replaceSkipPeriod(id, { id, ...fields });
       get().showUndoToast(
         fields.taskId ? 'Skipped. Your streak is safe.' : 'Break saved. Your streak is safe.',

@@ -79,10 +79,9 @@ export function createImportSlice({ services, get, set }: SliceContext): ImportS
   }
 
   /** Resolves with false if the write failed. The merge then stays, and the next save retries it. */
-  async function saveMerge(parsed: ParsedImport): Promise<boolean> {
+  function saveMerge(parsed: ParsedImport): Promise<boolean> {
     get().commit(mergeImport(get().data, parsed, get().readNow(), createUuid()));
-    await get().waitForWrites();
-    return get().toast?.tone !== 'error';
+    return get().waitForWrites();
   }
 
   /** Rejects if the write fails, and then changes nothing. */
