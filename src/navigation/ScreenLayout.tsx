@@ -19,7 +19,7 @@ export function ScreenLayout({ routeName, children }: ScreenLayoutProps) {
   const isFocused = useIsFocused();
   useDismissPreviousToast(routeName);
   return (
-    <OverlayHost>
+    <OverlayHost isActive={isFocused}>
       {children}
       {isFocused && (
         <ToastHost placement={ROUTES_WITHOUT_BAR.includes(routeName) ? 'bottom' : 'aboveBar'} />

@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../hooks/useAppStore';
+import { useHasOverlay } from '../ui/OverlayHost';
 import { Snackbar } from '../ui/Snackbar';
 import { SPACING } from '../ui/theme/tokens';
 import { useTabBarLayout } from '../ui/useTabBarLayout';
@@ -15,9 +16,12 @@ export function ToastHost({ placement }: ToastHostProps) {
   const dismissToast = useAppStore(state => state.dismissToast);
   const { bottom } = useSafeAreaInsets();
   const { contentInset } = useTabBarLayout();
+  // An error waits for an open sheet, behind which it would time out unseen.
+  const isDeferred = useHasOverlay() && toast?.tone === 'error';
 
   return (
-    toast && (
+    toast &&
+    !isDeferred && (
       <Snackbar
         key={toast.id}
         message={toast.message}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { useIsHostActive } from './OverlayHost';
 import { CORNERS, SPACING } from './theme/tokens';
 import { MAX_OVERLAY_TITLE_SCALE } from './theme/typography';
 import { useOverlayPresence } from './useOverlayPresence';
@@ -43,11 +44,23 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       onRequestClose={onDismiss}
     >
       <Animated.View entering={FADE_IN} style={styles.layer}>
-        <Dialog visible={isVisible} onDismiss={onDismiss} style={styles.dialog}>
-          <DialogBody {...visibleProps} />
-        </Dialog>
+        <PaperDialog {...visibleProps} isVisible={isVisible} onDismiss={onDismiss} />
       </Animated.View>
     </Overlay>
+  );
+}
+
+/** Paper consumes the back button while its dialog is visible, so a covered screen hides it. */
+function PaperDialog(props: ConfirmDialogProps) {
+  const isHostActive = useIsHostActive();
+  return (
+    <Dialog
+      visible={props.isVisible && isHostActive}
+      onDismiss={props.onDismiss}
+      style={styles.dialog}
+    >
+      <DialogBody {...props} />
+    </Dialog>
   );
 }
 

@@ -14,7 +14,7 @@ export interface SheetProps {
   subtitle?: string;
   badge?: BadgeAppearance;
   isTitleCentered?: boolean;
-  /** False leaves only the sheet's own buttons as a way to close it. */
+  /** False turns off the tap outside and the drag. The back button still calls `onDismiss`. */
   isDismissible?: boolean;
   /** Pass false when the content has its own vertical gesture, such as a picker wheel. */
   isContentDraggable?: boolean;
@@ -38,18 +38,13 @@ export function Sheet(props: SheetProps) {
     isContentDraggable = true,
     children,
   } = visibleProps;
-  const requestClose = () => {
-    if (isDismissible) {
-      onDismiss();
-    }
-  };
   return (
-    <Overlay key={openCount} isVisible={isVisible} label={title} onRequestClose={requestClose}>
+    <Overlay key={openCount} isVisible={isVisible} label={title} onRequestClose={onDismiss}>
       <SheetPanel
         isVisible={isVisible}
         isDismissible={isDismissible}
         isContentDraggable={isContentDraggable}
-        onDismiss={requestClose}
+        onDismiss={onDismiss}
       >
         <SheetScrollView>
           {title !== undefined && (

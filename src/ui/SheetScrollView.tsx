@@ -5,25 +5,29 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from './theme/tokens';
 
-/** The padded content of a sheet. It keeps the focused input in view when the keyboard opens. */
+/** The padded content of a sheet. It keeps the focused input in view as the keyboard opens or it grows. */
 export function SheetScrollView({ children }: { children: ReactNode }) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
 
-  const scrollToFocusedInput = (event: LayoutChangeEvent) => {
+  const scrollToFocusedInput = () => {
     if (!isKeyboardVisible || !contentRef.current) {
       return;
     }
-    const viewportHeight = event.nativeEvent.layout.height;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_x, y, _width, height) => {
-        const offset = Math.max(y + height + SPACING.xxl - viewportHeight, 0);
+        const offset = Math.max(y + height + SPACING.xxl - viewportHeightRef.current, 0);
         scrollRef.current?.scrollTo({ y: offset, animated: false });
       },
     );
+  };
+  const handleViewportLayout = (event: LayoutChangeEvent) => {
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    scrollToFocusedInput();
   };
 
   const paddingBottom = isKeyboardVisible ? SPACING.lg : Math.max(bottomInset, SPACING.xl);
@@ -32,9 +36,14 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="none"
-      onLayout={scrollToFocusedInput}
+      onLayout={handleViewportLayout}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onLayout={scrollToFocusedInput}
+        style={[styles.content, { paddingBottom }]}
+      >
         {children}
       </View>
     </BottomSheetScrollView>

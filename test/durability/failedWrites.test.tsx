@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTask } from '../builders';
-import { pressControl } from '../interactions';
+import { pressButton, pressControl } from '../interactions';
 import { renderApp } from '../renderApp';
 
 async function tickGuitarWithFullStorage() {
@@ -36,4 +36,17 @@ test('returning to the foreground retries a failed write', async () => {
   await app.restart();
 
   expect(screen.getByRole('checkbox', { name: 'Guitar done' })).toBeChecked();
+});
+
+test('an error during the Finish sheet waits until the sheet closes', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await renderApp({ data: { tasks: [buildTask()] } });
+  await pressButton('Start Guitar');
+  await app.spendInBackground(60);
+  app.services.storage.shouldFailWrites = true;
+
+  await pressButton('Stop');
+  await app.advanceClock(30);
+
+  expect(app.getState().toast).toMatchObject({ tone: 'error' });
 });

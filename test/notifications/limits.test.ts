@@ -7,7 +7,7 @@ import {
   listReminderDeliveries,
   startTestTimer,
 } from './observations';
-import { testOnAndroid, testOnIos } from './platformTests';
+import { testOnAndroid, testOnIos } from '../platformTests';
 
 const RUN_LENGTH_SEC = 99 * 30 - 10;
 const ALERT_COUNT = 197;

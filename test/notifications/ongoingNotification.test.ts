@@ -1,7 +1,7 @@
 import { ONGOING_NOTIFICATION_ID } from '../../src/domain/notifications/notificationIds';
 import { listAllEvents } from '../../src/domain/events';
 import { buildTask } from '../builders';
-import { testOnAndroid } from './platformTests';
+import { testOnAndroid } from '../platformTests';
 import { HOUR_SEC, listPendingIds, startTestTimer } from './observations';
 
 describe('content', () => {

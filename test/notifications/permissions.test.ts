@@ -11,7 +11,7 @@ import {
   startTestTimer,
   TABATA_SOUNDS,
 } from './observations';
-import { testOnAndroid } from './platformTests';
+import { testOnAndroid } from '../platformTests';
 
 const REMINDER_DATA = { tasks: [buildReminderTask()] };
 

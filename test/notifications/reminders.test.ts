@@ -12,7 +12,7 @@ import {
   listReminderDeliveries,
   returnToApp,
 } from './observations';
-import { testOnAndroid } from './platformTests';
+import { testOnAndroid } from '../platformTests';
 
 /** The phone starts on Monday 2027-01-11 at 10:00 in Berlin, unless `options` says otherwise. */
 function createPhone(overrides: Partial<Task> = {}, options: TestPhoneOptions = {}) {

@@ -8,7 +8,7 @@ import {
   buildTimerTrigger,
 } from '../../../test/notifications/buildNotifications';
 import { nativeNotifee } from '../../../test/notifications/nativeNotifee';
-import { testOnAndroid, testOnIos } from '../../../test/notifications/platformTests';
+import { testOnAndroid, testOnIos } from '../../../test/platformTests';
 import { MS_PER_DAY } from '../../domain/dates';
 import type { Trigger } from '../../domain/notifications/notificationTypes';
 import { createNotifier } from './createNotifier';

@@ -3,7 +3,7 @@ import notifee, { EventType } from '@notifee/react-native';
 
 import { createFakeClock } from '../../../dev/fakes/createFakeClock';
 import { nativeNotifee } from '../../../test/notifications/nativeNotifee';
-import { testOnAndroid } from '../../../test/notifications/platformTests';
+import { testOnAndroid } from '../../../test/platformTests';
 import { ONGOING_NOTIFICATION_ID } from '../../domain/notifications/notificationIds';
 import type { NotifierEvent } from '../../services/Notifier';
 import { createNotifier } from './createNotifier';

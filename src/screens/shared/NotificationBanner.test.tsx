@@ -6,7 +6,7 @@ import type { TestPhone, TestPhoneOptions } from '../../../test/createTestPhone'
 import { createTestPhone } from '../../../test/createTestPhone';
 import { pressButton } from '../../../test/interactions';
 import { buildReminderTask, returnToApp } from '../../../test/notifications/observations';
-import { testOnAndroid } from '../../../test/notifications/platformTests';
+import { testOnAndroid } from '../../../test/platformTests';
 import { renderUi } from '../../../test/renderUi';
 import { AppStoreContext } from '../../hooks/useAppStore';
 import { NotificationBanner } from './NotificationBanner';

@@ -21,7 +21,8 @@ export function formatAxisDate({ fromDate }: ChartPoint, unit: ChartUnit): strin
 /** "Sat 9 Jan", "4 Jan – 10 Jan" or "Jan 2027". */
 export function formatPointDates(point: ChartPoint, unit: ChartUnit): string {
   if (unit === 'week' && point.fromDate !== point.toDate) {
-    return formatStatisticsRange(point);
+    // A weekly chart spans a year or more, so a week needs its year.
+    return `${formatDate(point.fromDate, 'shortDayMonth')} – ${formatDate(point.toDate, 'short')}`;
   }
   return formatDate(point.fromDate, unit === 'month' ? 'shortMonthYear' : 'shortWeekdayDayMonth');
 }
