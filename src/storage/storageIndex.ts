@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 export const INDEX_KEY = 'index';
 
 /** The live keys of each collection, in order. Any other stored key is stale. */
