@@ -10,7 +10,7 @@ const SOURCE_NAMES: Record<ImportSource, string | null> = {
 };
 
 /** "a", "a and b", "a, b and c". */
-export function joinPhrases(phrases: string[]): string {
+export function joinWithAnd(phrases: string[]): string {
   return [phrases.slice(0, -1).join(', '), ...phrases.slice(-1)].filter(Boolean).join(' and ');
 }
 
@@ -24,7 +24,7 @@ export function describeCounts(counts: HistoryCounts): string {
     skipCount > 0 && formatCount(skipCount, 'break'),
     awardCount > 0 && formatCount(awardCount, 'award'),
   ];
-  return joinPhrases(phrases.filter(phrase => phrase !== false));
+  return joinWithAnd(phrases.filter(phrase => phrase !== false));
 }
 
 /** "3 Mar 2026 – 14 Jan 2027", under the other app's name if the file is not Rondo's. */

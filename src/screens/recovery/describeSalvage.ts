@@ -1,5 +1,5 @@
 import { formatCount, formatDate } from '../../domain/format';
-import { describeCounts, joinPhrases } from '../../domain/transfer/describeImport';
+import { describeCounts, joinWithAnd } from '../../domain/transfer/describeImport';
 import type { SalvageReport } from '../../store/transferExportSlice';
 
 const MAX_NAMED_MONTH_COUNT = 3;
@@ -17,11 +17,11 @@ function describeDamage({ damagedCollections, damagedMonths }: SalvageReport): s
     const monthsText =
       damagedMonths.length > MAX_NAMED_MONTH_COUNT
         ? formatCount(damagedMonths.length, 'month')
-        : joinPhrases(damagedMonths.map(month => formatDate(`${month}-01`, 'monthYear')));
+        : joinWithAnd(damagedMonths.map(month => formatDate(`${month}-01`, 'monthYear')));
     phrases.push(`the entries of ${monthsText}`);
   }
   return phrases.length > 0
-    ? `Some or all of ${joinPhrases(phrases)} could not be read.`
+    ? `Some or all of ${joinWithAnd(phrases)} could not be read.`
     : 'No damaged records were found.';
 }
 

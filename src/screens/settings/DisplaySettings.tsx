@@ -13,7 +13,7 @@ const WEEK_STARTS = [
   { value: 0, label: 'Sun', accessibleName: 'Sunday' },
 ] as const;
 
-const THEMES = [
+const THEME_OPTIONS = [
   {
     theme: 'system',
     label: 'System',
@@ -54,14 +54,14 @@ export function DisplaySettings() {
         isGrouped
         badge={{ color: 'violet', icon: 'moon' }}
         title="Theme"
-        value={THEMES.find(({ theme }) => theme === settings.theme)?.label}
+        value={THEME_OPTIONS.find(({ theme }) => theme === settings.theme)?.label}
         onPress={() => setIsChoosingTheme(true)}
       />
       <OptionSheet
         isVisible={isChoosingTheme}
         onDismiss={() => setIsChoosingTheme(false)}
         title="Theme"
-        options={THEMES.map(({ theme, ...option }) => ({
+        options={THEME_OPTIONS.map(({ theme, ...option }) => ({
           ...option,
           isSelected: theme === settings.theme,
           onPress: () => updateSettings({ theme }),

@@ -6,7 +6,7 @@ import { getIntervalConfig } from '../../domain/tasks';
 import { TaskBadge } from '../../ui/TaskBadge';
 import type { TimerPalette } from '../../ui/theme/timerPalette';
 import { TimerDial } from '../../ui/TimerDial';
-import { joinPhrases } from '../shared/joinPhrases';
+import { joinWithDots } from '../shared/joinWithDots';
 import { LatestNoteCard } from './LatestNoteCard';
 import { StartControl } from './TimerControls';
 import { DialCaption, DialHeadline } from './TimerLabels';
@@ -78,7 +78,7 @@ function IntervalPreview({ config, palette }: { config: IntervalConfig; palette:
       >
         <DialCaption palette={palette} text={roundsText} isStrong />
       </TimerDial>
-      <DialHeadline palette={palette} text="Ready when you are" detail={joinPhrases(phaseTexts)} />
+      <DialHeadline palette={palette} text="Ready when you are" detail={joinWithDots(phaseTexts)} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { DayPlan, PlannedTask } from '../../domain/dayPlan';
 import { isDayComplete } from '../../domain/dayPlan';
 import { formatCount, formatDuration, formatInteger } from '../../domain/format';
 import { sumDurationSec } from '../../domain/summaries';
-import { joinPhrases } from '../shared/joinPhrases';
+import { joinWithDots } from '../shared/joinWithDots';
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
@@ -29,7 +29,7 @@ export function describePlannedTask(
   const practisedSec = sumDurationSec(events);
   const differsFromPlan = events.length > 0 && toMinutes(practisedSec) !== task.plannedMinutes;
   const showsRounds = task.mode === 'interval' && !differsFromPlan;
-  return joinPhrases([
+  return joinWithDots([
     task.startTime && formatTime(task.startTime),
     differsFromPlan
       ? formatMinutesOfPlan(practisedSec, task.plannedMinutes)

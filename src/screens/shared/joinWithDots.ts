@@ -1,7 +1,7 @@
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Joins the strings among `phrases` with dots. The result wraps only after a dot. */
-export function joinPhrases(phrases: (string | false | null)[]): string {
+export function joinWithDots(phrases: (string | false | null)[]): string {
   return phrases
     .filter(phrase => typeof phrase === 'string')
     .map(phrase => phrase.replaceAll(' ', NO_BREAK_SPACE))
